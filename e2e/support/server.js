@@ -1,0 +1,29 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
+
+/** Starts `hena` with these arguments as its own process, and resolves once it has printed its address. */
+export async function launchHena(args, env = {}) {
+  const child = spawn(process.execPath, [CLI, ...args], {
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const output = [];
+  const url = await new Promise((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      output.push(line);
+      const address = /Hena is listening at (http:\/\/[\w.:[\]-]+)/.exec(line);
+      if (address) resolve(address[1]);
+    });
+    exited.then(() => reject(new Error(`hena ${args[0]} stopped at start:\n${output.join('\n')}`)));
+  });
+  const stop = async (signal = 'SIGTERM') => {
+    child.kill(signal);
+    await exited;
+  };
+  return { url, output, pid: child.pid, stop };
+}

@@ -1,0 +1,106 @@
+/** Every way that a visitor's request is refused: its code, then HTTP status, English and Egyptian Arabic. */
+export const REFUSALS = {
+  invalid_input: [400, 'Something in that request is not valid.', 'في حاجة في الطلب ده مش مظبوطة.'],
+  invalid_field: [400, '“{field}” is missing or not valid.', '«{field}» ناقص أو مش مظبوط.'],
+  text_empty: [400, 'Write something first.', 'اكتب حاجة الأول.'],
+  text_too_long: [400, 'That is too long. The limit is {max} characters.', 'الكلام طويل. أقصى عدد حروف {max}.'],
+  too_large: [413, 'That request is too large.', 'الطلب ده حجمه كبير زيادة.'],
+  too_often: [429, 'That is too many in a short time. Try again soon.', 'كده كتير في وقت قصير. جرّب كمان شوية.'],
+  not_found: [404, 'That is not here any more.', 'الحاجة دي مش موجودة خلاص.'],
+  not_allowed: [403, 'You are not allowed to do that.', 'مش مسموح لك تعمل ده.'],
+  unavailable: [503, 'Hena is having trouble. Try again in a moment.', 'في مشكلة عندنا. جرّب كمان لحظة.'],
+  server_fault: [500, 'Something went wrong on our side. Try again.', 'حصلت غلطة عندنا. جرّب تاني.'],
+
+  email_invalid: [400, 'That does not look like an email address.', 'ده مش شكل إيميل مظبوط.'],
+  email_refused: [
+    400,
+    'Mail to that address was turned away. Check its spelling.',
+    'الإيميل ده رفض الرسالة. راجع كتابته.',
+  ],
+  link_invalid: [
+    410,
+    'That link was used or has expired. Ask for a new one.',
+    'اللينك ده اتستخدم أو وقته خلص. اطلب واحد جديد.',
+  ],
+  signed_out: [401, 'Please sign in again.', 'سجّل دخولك تاني من فضلك.'],
+  profile_needed: [403, 'Finish setting up your account first.', 'كمّل حسابك الأول.'],
+  profile_exists: [409, 'Your name and birth year are already set.', 'اسمك وسنة ميلادك متسجلين خلاص.'],
+  birth_year_invalid: [400, 'Type your birth year as four digits, like 1998.', 'اكتب سنة ميلادك بأربع أرقام، زي 1998.'],
+  terms_needed: [
+    400,
+    'Confirm that you are 18 or older and accept the terms.',
+    'أكّد إن سنّك 18 أو أكتر ووافق على الشروط.',
+  ],
+  field_fixed: [400, 'Name, birth year and gender cannot be changed.', 'الاسم وسنة الميلاد والنوع ما بيتغيروش.'],
+  under_age: [403, 'Hena is only for people aged 18 or older.', '«هنا» للي سنّهم 18 أو أكتر بس.'],
+  suspended: [403, 'This account has been suspended.', 'الحساب ده متوقف.'],
+  account_deleted: [
+    403,
+    'This account is being erased. You can start a new one tomorrow.',
+    'الحساب ده بيتمسح. تقدر تعمل حساب جديد بكرة.',
+  ],
+
+  not_present: [403, 'This wall is only for people who are there now.', 'الحيطة دي للموجودين في المكان دلوقتي بس.'],
+  location_mocked: [
+    403,
+    'Your phone reports a fake location. Turn off mock locations.',
+    'موبايلك بيبعت مكان مزيّف. اقفل المواقع الوهمية.',
+  ],
+  location_jumped: [
+    403,
+    'Your location moved faster than anyone can travel. Try again soon.',
+    'مكانك اتغيّر أسرع من أي سفر. جرّب كمان شوية.',
+  ],
+
+  photo_missing: [400, 'Choose a photo to send.', 'اختار صورة تبعتها.'],
+  photo_unreadable: [
+    400,
+    'That file is not a JPEG, PNG, WebP or GIF picture.',
+    'الملف ده مش صورة JPEG أو PNG أو WebP أو GIF.',
+  ],
+  photo_too_large: [413, 'That photo is over 8 MB.', 'الصورة دي أكبر من 8 ميجا.'],
+  photo_too_many_pixels: [413, 'That photo is over {max} megapixels.', 'الصورة دي أكبر من {max} ميجابكسل.'],
+  photo_unusable: [400, 'That photo is no longer available. Add it again.', 'الصورة دي مبقتش متاحة. ضيفها تاني.'],
+  post_empty: [400, 'Write something or add a photo.', 'اكتب حاجة أو ضيف صورة.'],
+  post_limit: [429, 'You can pin 20 posts an hour here. Try again later.', 'آخرك 20 بوست في الساعة هنا. جرّب بعدين.'],
+  reply_too_deep: [
+    400,
+    'Replies go under a comment, not under another reply.',
+    'الرد بيبقى على تعليق، مش على رد تاني.',
+  ],
+
+  own_target: [400, 'You cannot do that to yourself.', 'مينفعش تعمل ده مع نفسك.'],
+  person_unavailable: [404, 'This person is not around any more.', 'الشخص ده مبقاش موجود.'],
+  first_message_rule: [
+    422,
+    'A man can write to a woman first only if they follow each other, have matched, or she has super liked him.',
+    'الراجل يقدر يبدأ الكلام مع ست بس لو بيتابعوا بعض، أو بينهم ماتش، أو هي عملت له سوبر لايك.',
+  ],
+  opener_pending: [409, 'A line is already waiting between you two.', 'في جملة مستنية رد بينكم.'],
+  opener_declined: [
+    409,
+    'You passed on their line. You can write once its time is up.',
+    'إنت عدّيت الجملة دي. تقدر تكتب لما وقتها يخلص.',
+  ],
+  opener_answered: [409, 'That line has already been answered.', 'الجملة دي اترد عليها خلاص.'],
+  opener_lapsed: [410, 'The 30 minutes to answer have passed.', 'الـ30 دقيقة بتوع الرد خلصوا.'],
+  opener_unanswered: [
+    429,
+    'Two of your lines to this person went unanswered today. Give them space.',
+    'بعتّ جملتين للشخص ده النهارده من غير رد. سيب له مساحته.',
+  ],
+  opener_limit: [429, 'You can send 10 lines an hour. Try again later.', 'آخرك 10 جمل في الساعة. جرّب بعدين.'],
+  chat_active: [409, 'You two already have a chat open.', 'في شات مفتوح بينكم فعلًا.'],
+  chat_gone: [404, 'This chat has ended.', 'الشات ده خلص.'],
+  super_like_spent: [
+    409,
+    'You have used this week’s super like. The next one comes in {wait}.',
+    'استخدمت سوبر لايك الأسبوع ده. الجاي بعد {wait}.',
+  ],
+};
+
+/** The sentence for a refusal code in 'en' or 'ar', with `{name}` filled from `values`. */
+export function refusalMessage(code, language, values = {}) {
+  const [, english, arabic] = REFUSALS[code];
+  return (language === 'ar' ? arabic : english).replace(/\{(\w+)\}/g, (_, name) => values[name]);
+}
