@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { SPACE } from '../constants/look';
+import { useLook } from '../hooks/useLook';
+import EmptyState from './EmptyState';
+
+/** A spinner, or once there is a `refusal`, its sentence and a way to try again. */
+export default function Loading({ refusal, onRetry }) {
+  const { t } = useTranslation();
+  const { colors } = useLook();
+  if (!refusal) {
+    return (
+      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} style={styles.spinner} />
+    );
+  }
+  return (
+    <EmptyState
+      compact
+      icon={refusal.temporary ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={refusal.message}
+      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: SPACE.xl } });

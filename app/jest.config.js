@@ -1,0 +1,19 @@
+const TRANSFORMED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@notifee',
+  '@legendapp',
+  'standard-navigation',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
+  })),
+};
