@@ -1,6 +1,9 @@
 /** Changes to the inbox as pure functions. Each may be applied twice, or to a reply that already holds it. */
 export const EMPTY_INBOX = { super_likes: [], openers: [], chats: [], ended_chats: [], matches: [] };
 
+export const findById = (list, id) => list.find((item) => item.id === id);
+export const findWith = (list, personId) => list.find((item) => item.person.id === personId);
+
 const without = (list, id) => list.filter((item) => item.id !== id);
 const notWith = (list, personId) => list.filter((item) => item.person.id !== personId);
 const changeChat = (inbox, chatId, change) => ({
@@ -8,16 +11,16 @@ const changeChat = (inbox, chatId, change) => ({
   chats: inbox.chats.map((chat) => (chat.id === chatId ? change(chat) : chat)),
 });
 
-export const addOpener = (opener) => (inbox) => ({
-  ...inbox,
-  openers: [opener, ...without(inbox.openers, opener.id)],
-});
+export const addOpener = (opener) => (inbox) =>
+  findWith(inbox.chats, opener.person.id)
+    ? inbox
+    : { ...inbox, openers: [opener, ...without(inbox.openers, opener.id)] };
 
 /** A pair has a line or a chat, never both, so the chat takes the place of the line that it answers. */
 export const addChat = (chat) => (inbox) => ({
   ...inbox,
   openers: notWith(inbox.openers, chat.person.id),
-  chats: inbox.chats.some(({ id }) => id === chat.id) ? inbox.chats : [chat, ...inbox.chats],
+  chats: findById(inbox.chats, chat.id) ? inbox.chats : [chat, ...inbox.chats],
 });
 
 export const addMessage = (chatId, message) => (inbox) =>
@@ -37,13 +40,26 @@ export const removeSuperLike = (personId) => (inbox) => ({
   super_likes: notWith(inbox.super_likes, personId),
 });
 
+/** A chat that ends early leaves a nameless row, from which it can be reported until its time is up. */
+function endChats(inbox, isEnded) {
+  const rows = inbox.chats.filter(isEnded).map(({ id, ends_at }) => ({ id, ends_at, reported: false }));
+  return {
+    ...inbox,
+    chats: inbox.chats.filter((chat) => !isEnded(chat)),
+    ended_chats: [...rows, ...inbox.ended_chats],
+  };
+}
+
+export const endChat = (chatId) => (inbox) => endChats(inbox, (chat) => chat.id === chatId);
+
 export const removePerson = (personId) => (inbox) => ({
-  ...inbox,
+  ...endChats(inbox, (chat) => chat.person.id === personId),
   super_likes: notWith(inbox.super_likes, personId),
   openers: notWith(inbox.openers, personId),
-  chats: notWith(inbox.chats, personId),
   matches: notWith(inbox.matches, personId),
 });
+
+export const awaitsMyAnswer = (opener) => !opener.mine && !opener.reported;
 
 export const deadlineOf = (item) => Date.parse(item.expires_at ?? item.ends_at);
 
@@ -61,6 +77,4 @@ export const soonestDeadline = ({ openers, chats, ended_chats }) =>
 
 /** How many rows want attention. Only its owner ever sees this number. */
 export const waitingCount = ({ super_likes, openers, chats }) =>
-  super_likes.length +
-  openers.filter((opener) => !opener.mine && !opener.reported).length +
-  chats.filter((chat) => chat.unread > 0).length;
+  super_likes.length + openers.filter(awaitsMyAnswer).length + chats.filter((chat) => chat.unread > 0).length;

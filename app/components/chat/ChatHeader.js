@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { CHAT_LIFE, MINUTE } from '../../../rules/limits';
+import { CHAT_ENDING_SOON } from '../../constants/chat';
+import { RADIUS, SPACE } from '../../constants/look';
+import { themed } from '../../hooks/useLook';
+import { usePersonActions } from '../../hooks/usePersonActions';
+import { useSafety } from '../../hooks/useSafety';
+import { useServerTime } from '../../hooks/useServerTime';
+import { refreshInbox } from '../../stores/inbox';
+import Avatar from '../Avatar';
+import Countdown from '../Countdown';
+import Gradient from '../Gradient';
+import Header from '../Header';
+import { chatActions } from '../inbox/rowActions';
+import RoundButton from '../RoundButton';
+import { showActions } from '../sheets';
+import UserText from '../UserText';
+
+const NARROWEST_WITH_AVATAR = 360;
+
+function TimeBar({ endsAt }) {
+  const styles = useThemed();
+  const end = Date.parse(endsAt);
+  const share = Math.min(1, Math.max(0, (end - useServerTime(MINUTE, end)) / CHAT_LIFE));
+  return (
+    <View aria-hidden style={styles.track}>
+      <Gradient style={[styles.bar, { width: `${share * 100}%` }]} />
+    </View>
+  );
+}
+
+/** Who the chat is with, how long it has left, and Block within one tap. */
+export default function ChatHeader({ chat, onDeleted }) {
+  const { t } = useTranslation();
+  const styles = useThemed();
+  const { width, fontScale } = useWindowDimensions();
+  const { block } = usePersonActions();
+  const { report } = useSafety();
+  const { person } = chat;
+  const showMore = () =>
+    showActions({
+      title: t('chat.menu'),
+      actions: [
+        { icon: 'flag-outline', label: t('chat.report'), onPress: () => report('chat', chat.id) },
+        ...chatActions(chat, onDeleted),
+      ],
+    });
+  const buttons = (
+    <>
+      <RoundButton icon="ban-outline" kind="danger" label={t('safety.block')} onPress={() => block(person)} />
+      <RoundButton icon="ellipsis-horizontal" label={t('common.more')} onPress={showMore} />
+    </>
+  );
+  return (
+    <>
+      <Header leave="back" end={buttons}>
+        <View style={styles.row}>
+          {width / fontScale >= NARROWEST_WITH_AVATAR && (
+            <Avatar person={person} size={44} ring={chat.together ? 'here' : undefined} onExpired={refreshInbox} />
+          )}
+          <View style={styles.words}>
+            <UserText variant="strong" role="heading" numberOfLines={1}>
+              {person.first_name}
+            </UserText>
+            <Countdown endsAt={chat.ends_at} urgentBelow={CHAT_ENDING_SOON} />
+          </View>
+        </View>
+      </Header>
+      <TimeBar endsAt={chat.ends_at} />
+    </>
+  );
+}
+
+const useThemed = themed(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  words: { flex: 1, alignItems: 'flex-start' },
+  track: {
+    zIndex: 1,
+    height: 3,
+    marginHorizontal: RADIUS.xl,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.hairline,
+  },
+  bar: { height: 3, borderRadius: RADIUS.pill },
+}));

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { MINUTE } from '../../../rules/limits';
+import { CHAT_ENDING_SOON } from '../../constants/chat';
+import { useHasPassed } from '../../hooks/useHasPassed';
+import { dismissChatNotice, useDismissedNotices } from '../../stores/dismissedNotices';
+import { deadlineOf } from '../../utils/inboxChanges';
+import Strip from './Strip';
+
+/** One notice at most: the end drawing near, or else the nudge to meet while both are at the same venue. */
+export default function ChatNotice({ chat }) {
+  const { t } = useTranslation();
+  const dismissed = useDismissedNotices((chats) => chats[chat.id]);
+  const lastMinute = useHasPassed(deadlineOf(chat) - MINUTE);
+  const endingSoon = useHasPassed(deadlineOf(chat) - CHAT_ENDING_SOON);
+  const due = { lastMinute, endingSoon: endingSoon && !lastMinute, together: chat.together };
+  const name = Object.keys(due).find((key) => due[key] && !dismissed?.[key]);
+  if (!name) return null;
+  const nudge = name === 'together';
+  return (
+    <Strip
+      icon={nudge ? 'cafe-outline' : 'hourglass-outline'}
+      urgent={!nudge}
+      onDismiss={() => dismissChatNotice(chat.id, name)}
+    >
+      {t(`chat.notices.${name}`)}
+    </Strip>
+  );
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/look';
+import { useAction } from '../../hooks/useAction';
+import { useGoBack } from '../../hooks/useGoBack';
+import { answerLine } from '../../stores/firstWords';
+import { declineLine, refreshInbox } from '../../stores/inbox';
+import { notify, notifyRefusal } from '../../stores/notice';
+import Countdown from '../Countdown';
+import Header from '../Header';
+import AppText from '../AppText';
+import Fact from '../people/Fact';
+import PersonSummary from '../people/PersonSummary';
+import SafetyButtons, { QuietButton } from '../people/SafetyButtons';
+import AboveKeyboard from './AboveKeyboard';
+import Bubble from './Bubble';
+import MessageComposer from './MessageComposer';
+
+/** A line that is waiting: to be answered here, or by the person whom it was sent to. */
+export default function PendingLine({ opener }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { id, mine, person } = opener;
+  // If it was refused because the line has lapsed or been answered elsewhere, the inbox will say which.
+  const answer = useAction((text) => answerLine(id, text), refreshInbox);
+  const decline = useAction(async () => {
+    await declineLine(id);
+    goBack();
+    notify(t('chat.line.declined'));
+  }, notifyRefusal);
+  const row = { message: opener, status: 'sent', openingLine: true, startsGroup: true, endsGroup: true };
+
+  return (
+    <AboveKeyboard>
+      <Header leave="back" end={<Countdown endsAt={opener.expires_at} />}>
+        <AppText variant="heading" role="heading">
+          {t(mine ? 'chat.line.yours' : 'chat.line.theirs')}
+        </AppText>
+      </Header>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={styles.block}>
+          <PersonSummary person={person} onExpired={refreshInbox} />
+        </View>
+        <Bubble row={row} speaker={mine ? t('chat.you') : person.first_name} />
+        <View style={[styles.block, styles.facts]}>
+          <Fact icon="hourglass-outline">{t(mine ? 'chat.line.waiting' : 'chat.line.terms')}</Fact>
+          {mine && <Fact icon="phone-portrait-outline">{t('people.write.whenSeen')}</Fact>}
+        </View>
+        <SafetyButtons person={person} opener={mine ? undefined : opener}>
+          {!mine && (
+            <QuietButton
+              icon="close-circle-outline"
+              label={t('chat.line.decline')}
+              busy={decline.busy}
+              onPress={decline.run}
+            />
+          )}
+        </SafetyButtons>
+      </ScrollView>
+      {!mine && (
+        <MessageComposer
+          draftId={id}
+          label={t('chat.line.answer')}
+          busy={answer.busy}
+          error={answer.refusal?.message}
+          onSend={answer.run}
+        />
+      )}
+    </AboveKeyboard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.sm, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
+  block: { paddingHorizontal: SPACE.lg },
+  facts: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACE.md, paddingTop: SPACE.lg },
+});

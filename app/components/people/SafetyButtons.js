@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/look';
+import { usePersonActions } from '../../hooks/usePersonActions';
+import { useSafety } from '../../hooks/useSafety';
+import Button from '../Button';
+
+export const QuietButton = (props) => <Button compact kind="plain" style={styles.button} {...props} />;
+
+/** Block and Report, after any `children`. The report is of the person, or of the `opener` if one is given. */
+export default function SafetyButtons({ person, opener, style, children }) {
+  const { t } = useTranslation();
+  const { block } = usePersonActions();
+  const { report } = useSafety();
+  const { id, reported } = opener ?? person;
+  return (
+    <View style={[styles.row, style]}>
+      {children}
+      <QuietButton icon="ban-outline" label={t('safety.block')} onPress={() => block(person)} />
+      {!reported && (
+        <QuietButton
+          icon="flag-outline"
+          label={t('safety.report')}
+          onPress={() => report(opener ? 'opener' : 'user', id)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  button: { paddingHorizontal: SPACE.sm, gap: SPACE.xs },
+});

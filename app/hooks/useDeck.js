@@ -1,0 +1,21 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { onServerEvent } from '../services/realtime';
+import { useHere } from '../stores/here';
+import { onSafetyChange } from '../stores/safety';
+
+const STALE_AFTER = ['connect', 'faces:changed', 'wall:changed'];
+
+/** A deck's `{ cards, failure }`, kept fresh while this screen is in front. */
+export function useDeck({ useCards, refresh }) {
+  const venueId = useHere((here) => here.venue?.id);
+  useFocusEffect(
+    useCallback(() => {
+      if (!venueId) return undefined;
+      refresh();
+      const stops = [onSafetyChange(refresh), ...STALE_AFTER.map((event) => onServerEvent(event, refresh))];
+      return () => stops.forEach((stop) => stop());
+    }, [refresh, venueId]),
+  );
+  return useCards();
+}

@@ -1,0 +1,31 @@
+import { newClientId } from '../utils/clientId';
+import { createAccountStore } from './accountStore';
+import { onConversationGone } from './inbox';
+
+/** Unsent words, in memory only, under the id of their chat, their line or, before either exists, their person. */
+const useDrafts = createAccountStore(() => ({}));
+
+export const useDraft = (id) => useDrafts((drafts) => drafts[id]?.text ?? '');
+
+const draftOf = (id) => useDrafts.getState()[id]?.text ?? '';
+
+export const setDraft = (id, text) => useDrafts.setState({ [id]: { text } });
+
+export const dropDraft = (id) => useDrafts.setState(({ [id]: dropped, ...kept }) => kept, true);
+
+/** The same `client_id` until the words change, so that sending them again cannot double them. */
+export function clientIdOfDraft(id) {
+  const { text, clientId = newClientId() } = useDrafts.getState()[id];
+  useDrafts.setState({ [id]: { text, clientId } });
+  return clientId;
+}
+
+/** Carries words over to a line or chat that has appeared, unless they are the very words that started it. */
+export function moveDraft(personId, conversation) {
+  const draft = useDrafts.getState()[personId];
+  const { mine } = conversation.last_message ?? conversation;
+  if (draft && !(draft.clientId && mine) && !draftOf(conversation.id)) setDraft(conversation.id, draft.text);
+  dropDraft(personId);
+}
+
+onConversationGone(dropDraft);

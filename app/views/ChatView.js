@@ -1,0 +1,69 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import AboveKeyboard from '../components/chat/AboveKeyboard';
+import AwaitInbox from '../components/chat/AwaitInbox';
+import ChatHeader from '../components/chat/ChatHeader';
+import ChatNotice from '../components/chat/ChatNotice';
+import ConversationOver from '../components/chat/ConversationOver';
+import MessageComposer from '../components/chat/MessageComposer';
+import MessageList from '../components/chat/MessageList';
+import Loading from '../components/Loading';
+import { useGoBack } from '../hooks/useGoBack';
+import { useMarkRead } from '../hooks/useMarkRead';
+import { useSafety } from '../hooks/useSafety';
+import { sendMessage, syncThread, useThreads } from '../stores/chat';
+import { dropDraft } from '../stores/drafts';
+import { useInbox } from '../stores/inbox';
+import { findById } from '../utils/inboxChanges';
+import { EMPTY_THREAD, lastSeq } from '../utils/thread';
+
+function OpenChat({ chat }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { id, last_seq } = chat;
+  const thread = useThreads((threads) => threads[id] ?? EMPTY_THREAD);
+  useMarkRead(chat, lastSeq(thread));
+
+  // The inbox may learn of a message whose own event was lost.
+  const behind = !thread.loaded || last_seq > lastSeq(thread);
+  useEffect(() => {
+    if (behind) syncThread(id);
+  }, [behind, id]);
+
+  const send = (text) => {
+    dropDraft(id);
+    sendMessage(id, text);
+  };
+  return (
+    <AboveKeyboard>
+      <ChatHeader chat={chat} onDeleted={goBack} />
+      {thread.loaded || thread.outbox.length > 0 ? (
+        <MessageList chat={chat} thread={thread} />
+      ) : (
+        <Loading refusal={thread.failure} onRetry={() => syncThread(id)} />
+      )}
+      <ChatNotice chat={chat} />
+      <MessageComposer draftId={id} label={t('chat.message')} onSend={send} />
+    </AboveKeyboard>
+  );
+}
+
+function ClosedChat({ chatId }) {
+  const { t } = useTranslation();
+  const { report } = useSafety();
+  const ended = useInbox((inbox) => findById(inbox.ended_chats, chatId));
+  return (
+    <ConversationOver
+      title={t('chat.overTitle')}
+      message={t(ended ? 'chat.endedEarly' : 'chat.erased')}
+      reported={ended?.reported}
+      onReport={ended && (() => report('chat', chatId))}
+    />
+  );
+}
+
+export default function ChatView({ route }) {
+  const { chatId } = route.params;
+  const chat = useInbox((inbox) => findById(inbox.chats, chatId));
+  return <AwaitInbox>{chat ? <OpenChat key={chatId} chat={chat} /> : <ClosedChat chatId={chatId} />}</AwaitInbox>;
+}
