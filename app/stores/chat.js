@@ -113,7 +113,7 @@ export const discardUnsent = (chatId, clientId) =>
 
 export function hideReported(chatId, messageId) {
   const message = findById(threadOf(chatId)?.messages ?? [], messageId);
-  if (message) changeThread(chatId, (thread) => withMessages(thread, [{ ...message, text: '', reported: true }]));
+  if (message) changeThread(chatId, (thread) => withMessages(thread, [{ ...message, text: null, reported: true }]));
 }
 
 /** Clears this user's own unread mark. Nothing that the other person can observe changes. */

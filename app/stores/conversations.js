@@ -2,7 +2,7 @@ import { onForegroundChange } from '../services/foreground';
 import { onBackOnline } from '../services/network';
 import { Push } from '../services/push';
 import { onServerEvent } from '../services/realtime';
-import { addChat, addOpener, deadlineOf, findById, findWith } from '../utils/inboxChanges';
+import { addChat, addOpener, deadlineOf, findById, findWith, readUpTo } from '../utils/inboxChanges';
 import { closeChat, receiveMessage, syncThreads } from './chat';
 import { changeInbox, onConversationGone, refreshInbox, useInbox } from './inbox';
 import { watchReminders } from './reminders';
@@ -32,8 +32,9 @@ function onChatOpened({ chat }) {
 function onMessage({ chat_id, message }) {
   const chat = inInbox('chats', chat_id);
   receiveMessage(chat_id, message);
-  if (!chat) refreshInbox();
-  else if (!message.mine && message.seq > chat.last_seq) raise('message', inInbox('chats', chat_id));
+  // An event was missed, so the row or its unread count is too.
+  if (!chat || message.seq > chat.last_seq + 1) refreshInbox();
+  if (chat && !message.mine && message.seq > chat.last_seq) raise('message', inInbox('chats', chat_id));
 }
 
 const catchUp = () => Promise.all([refreshInbox(), syncThreads()]);
@@ -44,6 +45,7 @@ export function watchConversations() {
     onServerEvent('opener:new', onOpener),
     onServerEvent('chat:opened', onChatOpened),
     onServerEvent('chat:message', onMessage),
+    onServerEvent('chat:read', ({ chat_id, seq }) => changeInbox(readUpTo(chat_id, seq))),
     onServerEvent('chat:ended', ({ chat_id }) => closeChat(chat_id)),
     onServerEvent('inbox:changed', refreshInbox),
     onServerEvent('connect', catchUp),

@@ -3,7 +3,7 @@ import { createAccountStore } from './accountStore';
 import { onConversationGone } from './inbox';
 
 /** Unsent words, in memory only, under the id of their chat, their line or, before either exists, their person. */
-const useDrafts = createAccountStore(() => ({}));
+export const useDrafts = createAccountStore(() => ({}));
 
 export const useDraft = (id) => useDrafts((drafts) => drafts[id]?.text ?? '');
 
@@ -23,8 +23,8 @@ export function clientIdOfDraft(id) {
 /** Carries words over to a line or chat that has appeared, unless they are the very words that started it. */
 export function moveDraft(personId, conversation) {
   const draft = useDrafts.getState()[personId];
-  const { mine } = conversation.last_message ?? conversation;
-  if (draft && !(draft.clientId && mine) && !draftOf(conversation.id)) setDraft(conversation.id, draft.text);
+  const alreadySent = draft?.clientId && conversation.mine !== false;
+  if (draft && !alreadySent && !draftOf(conversation.id)) setDraft(conversation.id, draft.text);
   dropDraft(personId);
 }
 

@@ -27,7 +27,7 @@ export const addMessage = (chatId, message) => (inbox) =>
   changeChat(inbox, chatId, (chat) =>
     message.seq <= chat.last_seq
       ? chat
-      : { ...chat, last_seq: message.seq, last_message: message, unread: message.mine ? 0 : chat.unread + 1 },
+      : { ...chat, last_seq: message.seq, last_message: message, unread: chat.unread + (message.mine ? 0 : 1) },
   );
 
 export const readUpTo = (chatId, seq) => (inbox) =>
@@ -60,6 +60,12 @@ export const removePerson = (personId) => (inbox) => ({
 });
 
 export const awaitsMyAnswer = (opener) => !opener.mine && !opener.reported;
+
+/** The waiting line to deal with before writing to someone. A match need not wait for an answer to their own. */
+export function lineInTheWay({ openers, matches }, personId) {
+  const opener = findWith(openers, personId);
+  return opener?.mine && findWith(matches, personId) ? undefined : opener;
+}
 
 export const deadlineOf = (item) => Date.parse(item.expires_at ?? item.ends_at);
 

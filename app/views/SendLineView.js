@@ -12,7 +12,7 @@ import { chatRoute, lineRoute } from '../navigation/conversationRoutes';
 import { moveDraft } from '../stores/drafts';
 import { useInbox } from '../stores/inbox';
 import { peopleDeck } from '../stores/people';
-import { findById, findWith } from '../utils/inboxChanges';
+import { findById, findWith, lineInTheWay } from '../utils/inboxChanges';
 import { explain } from '../utils/text';
 
 function SendLine({ personId }) {
@@ -24,10 +24,10 @@ function SendLine({ personId }) {
 
   // Sending ends here too. If they wrote first meanwhile, the words typed so far become the answer's draft.
   const chat = findWith(chats, personId);
-  const opener = findWith(openers, personId);
+  const opener = lineInTheWay({ openers, matches }, personId);
   useHandOver(chat ? chatRoute(chat.id) : opener && lineRoute(opener.id), () => moveDraft(personId, chat ?? opener));
 
-  const refusal = contact?.state === 'line' ? { message: explain('opener_pending') } : contact?.refusal;
+  const refusal = contact?.state === 'line' && !opener ? { message: explain('opener_pending') } : contact?.refusal;
   const title = t(!contact || contact.state === 'open' || refusal ? 'people.sendLine' : 'people.startChat');
   return (
     <>
@@ -36,7 +36,9 @@ function SendLine({ personId }) {
         {person && <PersonSummary person={person} />}
         {!contact && <Loading refusal={failure} onRetry={failure?.temporary ? refresh : undefined} />}
         {refusal && <ClosedDoor refusal={refusal} card={card} onChanged={refresh} />}
-        {contact && !refusal && <FirstWordsForm personId={personId} contact={contact} onRefused={refresh} />}
+        {contact && !refusal && !opener && !chat && (
+          <FirstWordsForm personId={personId} contact={contact} onRefused={refresh} />
+        )}
       </FormScroll>
     </>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { chatRoute, lineRoute, sendLineRoute } from '../../navigation/conversationRoutes';
 import { useInbox } from '../../stores/inbox';
-import { findWith } from '../../utils/inboxChanges';
+import { findWith, lineInTheWay } from '../../utils/inboxChanges';
 import Button from '../Button';
 
 /** Leads to the chat or line that is already open with this person, or else to writing the first words. */
@@ -10,7 +10,7 @@ export default function WriteButton({ person }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const chatId = useInbox(({ chats }) => findWith(chats, person.id)?.id);
-  const openerId = useInbox(({ openers }) => findWith(openers, person.id)?.id);
+  const openerId = useInbox((inbox) => lineInTheWay(inbox, person.id)?.id);
   const matched = useInbox(({ matches }) => Boolean(findWith(matches, person.id)));
   const button = (icon, key, route) => (
     <Button icon={icon} label={t(key)} onPress={() => navigation.navigate(...route)} />
