@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { textDirection } from '../../rules/text';
 import { RADIUS, SPACE, TYPE } from '../constants/look';
 import { useDirection } from '../hooks/useDirection';
 import { themed, useLook } from '../hooks/useLook';
 
-/** The bare input, which runs in the direction of what is typed. `label` is for screen readers. */
-export default function TextBox({ label, value, invalid, direction, style, onFocus, onBlur, ...props }) {
+/** The bare input, which runs in the direction of what is typed. `label` is for screen readers. `grows` fits it to its lines. */
+export default function TextBox({ label, value, invalid, direction, grows, style, onFocus, onBlur, ...props }) {
   const styles = useThemed();
   const { colors, night } = useLook();
   const layout = useDirection();
@@ -21,6 +21,7 @@ export default function TextBox({ label, value, invalid, direction, style, onFoc
       placeholderTextColor={colors.faint}
       keyboardAppearance={night ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
+      rows={grows && Platform.OS === 'web' ? 1 : undefined}
       onFocus={(event) => {
         setFocused(true);
         onFocus?.(event);
@@ -34,6 +35,7 @@ export default function TextBox({ label, value, invalid, direction, style, onFoc
         styles.box,
         { textAlign: dir === 'rtl' ? 'right' : 'left' },
         props.multiline && styles.multiline,
+        grows && styles.grows,
         props.readOnly && styles.readOnly,
         focused && styles.focused,
         invalid && styles.invalid,
@@ -59,6 +61,8 @@ const useThemed = themed(({ colors }) => ({
     outlineStyle: 'solid',
   },
   multiline: { textAlignVertical: 'top' },
+  // Phones grow a multiline input by themselves.
+  grows: Platform.select({ web: { fieldSizing: 'content' }, default: {} }),
   readOnly: { backgroundColor: colors.ground, color: colors.muted },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },

@@ -5,7 +5,8 @@ import { initReactI18next } from 'react-i18next';
 import ar from './ar';
 import en from './en';
 
-export const LANGUAGES = ['en', 'ar'];
+export const LANGUAGE_NAMES = { en: 'English', ar: 'العربية' };
+export const LANGUAGES = Object.keys(LANGUAGE_NAMES);
 
 export const directionOf = (language) => (language === 'ar' ? 'rtl' : 'ltr');
 

@@ -1,0 +1,24 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { View } from 'react-native';
+import { RADIUS } from '../constants/look';
+import { themed, useLook } from '../hooks/useLook';
+import Icon from './Icon';
+
+/** The day or night sky behind the top of a screen. With `fades` it melts into the ground. */
+export default function Sky({ height, orbTop, fades }) {
+  const styles = useThemed();
+  const { colors, night } = useLook();
+  return (
+    <LinearGradient colors={fades ? [...colors.sky, colors.ground] : colors.sky} style={[styles.sky, { height }]}>
+      <View style={[styles.orb, !night && styles.sun, { top: orbTop }]}>
+        {night && <Icon name="moon" size={40} tone="orb" />}
+      </View>
+    </LinearGradient>
+  );
+}
+
+const useThemed = themed(({ colors, halo }) => ({
+  sky: { position: 'absolute', top: 0, start: 0, end: 0, overflow: 'hidden', pointerEvents: 'none' },
+  orb: { position: 'absolute', end: 44, width: 42, height: 42, borderRadius: RADIUS.pill },
+  sun: { ...halo, backgroundColor: colors.orb },
+}));

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/look';
+import { useAction } from '../../hooks/useAction';
+import { uploadPhoto } from '../../services/photos';
+import { notify } from '../../stores/notice';
+import { updateProfile } from '../../stores/session';
+import { isolate, readText } from '../../utils/text';
+import PhotoButton from '../account/PhotoButton';
+import AppText from '../AppText';
+import Button from '../Button';
+import Field from '../Field';
+import UserText from '../UserText';
+import Group from './Group';
+
+/** The two things about a person that can change: the photo and the line. */
+export default function ProfileGroup({ user }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(null);
+  const saved = user.line ?? '';
+  const line = readText('line', typed ?? saved);
+  const canSave = line.text !== saved && line.problem !== 'text_too_long';
+
+  const save = useAction(async () => {
+    if (!canSave) return;
+    await updateProfile({ line: line.text || null });
+    setTyped(null);
+    notify(t('settings.lineSaved'));
+  });
+  const savePhoto = async (photo) => updateProfile({ photo_id: photo && (await uploadPhoto(photo)) });
+
+  return (
+    <Group>
+      <View style={styles.who}>
+        <PhotoButton user={user} onChosen={savePhoto} />
+        <View style={styles.words}>
+          <UserText variant="heading">{user.first_name}</UserText>
+          <AppText variant="small" tone="faint">
+            {t('account.shownAs', { range: isolate(user.age_range) })}
+          </AppText>
+        </View>
+      </View>
+      <Field
+        multiline
+        grows
+        kind="line"
+        label={t('settings.line')}
+        placeholder={t('account.linePlaceholder')}
+        value={typed ?? saved}
+        onChangeText={setTyped}
+        error={save.refusal?.message}
+      />
+      {line.text !== saved && (
+        <Button compact label={t('common.save')} disabled={!canSave} busy={save.busy} onPress={save.run} />
+      )}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  who: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+  words: { flex: 1, alignItems: 'flex-start' },
+});

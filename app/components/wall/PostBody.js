@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/look';
+import { loadThread } from '../../stores/posts';
+import Photo from '../Photo';
+import { showPhoto } from '../PhotoViewer';
+import Pill from '../Pill';
+import Tappable from '../Tappable';
+import UserText from '../UserText';
+import Byline from './Byline';
+
+/** A photo's shape on the wall, kept between upright 4:5 and wide 2:1. */
+export const frameOf = ({ width, height }) => ({ aspectRatio: Math.min(2, Math.max(0.8, width / height)) });
+
+export default function PostBody({ post, thumb }) {
+  const { t } = useTranslation();
+  const { photo } = post;
+  const renew = () => loadThread(post.id);
+  const enlarge = () => showPhoto({ photo, onExpired: renew });
+  return (
+    <View style={styles.body}>
+      <Byline item={post} onExpired={renew}>
+        {post.prompt_id && <Pill label={t('wall.promptTag')} />}
+      </Byline>
+      {Boolean(post.text) && <UserText>{post.text}</UserText>}
+      {photo && (
+        <Tappable label={t('common.enlargePhoto')} onPress={enlarge}>
+          <Photo photo={photo} thumb={thumb} onExpired={renew} style={[styles.photo, frameOf(photo)]} />
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: SPACE.sm },
+  photo: { width: '100%', borderRadius: RADIUS.md },
+});

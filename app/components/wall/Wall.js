@@ -1,0 +1,107 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE } from '../../constants/look';
+import { useAction } from '../../hooks/useAction';
+import { themed } from '../../hooks/useLook';
+import { useTabBarSpace } from '../../hooks/useTabBarSpace';
+import { useOnline } from '../../services/network';
+import { changeDraft, onPosted, useDraft } from '../../stores/draft';
+import { loadOlderPosts, refreshWall, useWall } from '../../stores/wall';
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+import Loading from '../Loading';
+import Note from '../Note';
+import PostCard from './PostCard';
+import WallTop from './WallTop';
+
+const POST_BUTTON_SPACE = 64;
+// Above this, a new post simply appears under the prompt. Below it, the list holds the reader's place.
+const READING_OFFSET = 240;
+
+const keyOf = (post) => post.id;
+const renderPost = ({ item }) => <PostCard post={item} />;
+
+function NoPosts() {
+  const { t } = useTranslation();
+  const { prompt, refusal } = useWall();
+  if (!prompt) return <Loading refusal={refusal} onRetry={refreshWall} />;
+  return <EmptyState compact icon="pin-outline" title={t('wall.empty.title')} message={t('wall.empty.message')} />;
+}
+
+export default function Wall() {
+  const { t } = useTranslation();
+  const styles = useThemed();
+  const { navigate } = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const tabBarSpace = useTabBarSpace();
+  const online = useOnline();
+  const posts = useWall((wall) => wall.posts);
+  const hasOlder = useWall((wall) => Boolean(wall.next));
+  const older = useAction(loadOlderPosts);
+  const [reading, setReading] = useState(false);
+  const list = useRef(null);
+  useScrollToTop(list);
+  useEffect(() => onPosted(() => list.current?.scrollToOffset({ offset: 0, animated: false })), []);
+
+  const compose = () => {
+    const { text, photo } = useDraft.getState();
+    if (!text && !photo) changeDraft({ promptId: null });
+    navigate('Composer');
+  };
+
+  return (
+    <View style={styles.wall}>
+      <View style={[styles.statusBar, { height: top }]} />
+      {!online && (
+        <View role="alert">
+          <Note icon="cloud-offline-outline" style={styles.offline}>
+            {t('wall.offline')}
+          </Note>
+        </View>
+      )}
+      <View testID="wall" style={[styles.wall, !online && styles.greyed]}>
+        <LegendList
+          ref={list}
+          data={posts}
+          keyExtractor={keyOf}
+          renderItem={renderPost}
+          estimatedItemSize={150}
+          drawDistance={600}
+          recycleItems
+          maintainVisibleContentPosition={reading}
+          onScroll={({ nativeEvent }) => setReading(nativeEvent.contentOffset.y > READING_OFFSET)}
+          onEndReached={() => older.run()}
+          onEndReachedThreshold={2}
+          ListHeaderComponent={WallTop}
+          ListEmptyComponent={NoPosts}
+          ListFooterComponent={
+            <View style={{ paddingBottom: tabBarSpace + POST_BUTTON_SPACE }}>
+              {hasOlder && online && <Loading refusal={older.refusal} onRetry={older.run} />}
+            </View>
+          }
+          style={styles.wall}
+        />
+      </View>
+      <Button
+        icon="create-outline"
+        label={t('wall.post')}
+        disabled={!online}
+        onPress={compose}
+        style={[styles.post, { bottom: tabBarSpace }]}
+      />
+    </View>
+  );
+}
+
+const useThemed = themed(({ colors, floating }) => ({
+  wall: { flex: 1 },
+  statusBar: { backgroundColor: colors.sky[0] },
+  offline: { paddingHorizontal: SPACE.lg, borderRadius: 0 },
+  // iOS has no grayscale filter, so the fading carries it there.
+  greyed: { filter: 'grayscale(1)', opacity: 0.75 },
+  post: { ...floating, position: 'absolute', end: SPACE.lg },
+}));

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, TOUCH_TARGET } from '../../constants/look';
+import { useHere } from '../../stores/here';
+import { useWall } from '../../stores/wall';
+import AppText from '../AppText';
+import Card from '../Card';
+import DemoButton from '../demo/DemoButton';
+import Pill from '../Pill';
+import Sky from '../Sky';
+import UserText from '../UserText';
+import Faces from './Faces';
+import PromptCard from './PromptCard';
+
+/** The cover, the venue with its faces, and the prompt. */
+export default function WallTop() {
+  const { t } = useTranslation();
+  const name = useHere((here) => here.venue?.name);
+  const prompt = useWall((wall) => wall.prompt);
+  const hereCount = useWall((wall) => wall.hereCount);
+  return (
+    <View style={styles.top}>
+      <Sky height={136} orbTop={16} />
+      <View style={styles.corner}>
+        <DemoButton />
+      </View>
+      <Card style={styles.venue}>
+        <View style={styles.status}>
+          <Pill icon="location" label={t('wall.youAreHere')} />
+          {prompt && (
+            <AppText variant="caption" tone="faint">
+              {t('wall.hereCount', { count: hereCount })}
+            </AppText>
+          )}
+        </View>
+        <UserText variant="title" role="heading">
+          {name}
+        </UserText>
+        {prompt && <Faces />}
+      </Card>
+      {prompt && <PromptCard prompt={prompt} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  corner: { minHeight: TOUCH_TARGET + SPACE.xs, alignItems: 'flex-start' },
+  venue: { gap: 6, paddingVertical: 14 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.xs,
+  },
+});

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { ignoreRefusal } from '../services/api';
+import { onForegroundChange } from '../services/foreground';
+import { onBackOnline, watchNetwork } from '../services/network';
+import { connectRealtime } from '../services/realtime';
+import { loadConfig } from '../stores/config';
+import { watchPresence } from '../stores/here';
+import { refreshAccountQuietly, stageOf, useSession } from '../stores/session';
+import { watchWall } from '../stores/wall';
+
+const stopAll = (stops) => () => stops.forEach((stop) => stop());
+
+function catchUp() {
+  loadConfig().catch(ignoreRefusal);
+  refreshAccountQuietly();
+}
+
+/** Keeps the app in touch with the server: the account always; the socket, presence and wall while it is active. */
+export function useServerLink() {
+  const token = useSession((session) => session.token);
+  const userId = useSession((session) => (stageOf(session) === 'active' ? session.user.id : null));
+
+  useEffect(() => {
+    catchUp();
+    return stopAll([watchNetwork(), onBackOnline(catchUp), onForegroundChange((shown) => shown && catchUp())]);
+  }, []);
+
+  useEffect(() => {
+    if (userId) return stopAll([connectRealtime(token), watchWall(userId), watchPresence()]);
+  }, [token, userId]);
+}

@@ -1,0 +1,1 @@
+export const uploadPart = async (uri) => (await fetch(uri)).blob();
