@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +10,7 @@ import Dialog from './Dialog';
 import Photo from './Photo';
 import RoundButton from './RoundButton';
 
-/** Enlarges a photo. `renderActions(close)` draws buttons under it. Returns `close`. */
+/** Enlarges a photo. `renderActions(close)` draws buttons under it; `onExpired` may resolve to the photo afresh. */
 export const showPhoto = (options) => openOverlay((close) => <PhotoViewer {...options} onClose={close} />);
 
 export default function PhotoViewer({ photo, label, onExpired, renderActions, onClose }) {
@@ -17,16 +18,17 @@ export default function PhotoViewer({ photo, label, onExpired, renderActions, on
   const styles = useThemed();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useFootSpace();
+  const [renewed, setRenewed] = useState(null);
   const name = label ?? t('common.photo');
   return (
     <Dialog label={name} onClose={onClose} style={[styles.viewer, { paddingTop: top + SPACE.md, paddingBottom }]}>
       <RoundButton icon="close" kind="white" label={t('common.close')} onPress={onClose} style={styles.close} />
       <Photo
-        photo={photo}
+        photo={renewed?.url ? renewed : photo}
         label={name}
         contentFit="contain"
         placeholderContentFit="contain"
-        onExpired={onExpired}
+        onExpired={async () => setRenewed(await onExpired?.())}
         style={styles.photo}
       />
       <View style={styles.actions}>{renderActions?.(onClose)}</View>

@@ -45,8 +45,8 @@ export default function AppNavigator() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {/* A change of account or stage clears the history, shared screens included. */}
           <Stack.Group navigationKey={`${stage} ${token}`}>
-            {screensFor(stage).map(({ name, component, options }) => (
-              <Stack.Screen key={name} name={name} component={component} options={options} />
+            {screensFor(stage).map(({ name, component, options, getId }) => (
+              <Stack.Screen key={name} name={name} component={component} options={options} getId={getId} />
             ))}
           </Stack.Group>
         </Stack.Navigator>

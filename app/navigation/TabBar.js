@@ -1,10 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import Gradient from '../components/Gradient';
 import Icon from '../components/Icon';
 import Tappable from '../components/Tappable';
 import { RADIUS, SPACE, TAB_BAR_HEIGHT, TYPE } from '../constants/look';
-import { themed } from '../hooks/useLook';
+import { themed, useLook } from '../hooks/useLook';
 import { useFootSpace } from '../hooks/useTabBarSpace';
 
 const useNoBadge = () => 0;
@@ -31,6 +32,7 @@ function Tab({ icon, labelKey, useBadge = useNoBadge, selected, onPress }) {
 
 export default function TabBar({ tabs, state, navigation }) {
   const styles = useThemed();
+  const { ground } = useLook().colors;
   const bottom = useFootSpace();
   const select = (route) => {
     // Lists hear this to scroll back to their top.
@@ -38,15 +40,22 @@ export default function TabBar({ tabs, state, navigation }) {
     navigation.navigate(route.name);
   };
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => (
-        <Tab key={route.key} {...tabs[index]} selected={index === state.index} onPress={() => select(route)} />
-      ))}
-    </View>
+    <>
+      <LinearGradient
+        colors={[`${ground}00`, ground, ground]}
+        style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => (
+          <Tab key={route.key} {...tabs[index]} selected={index === state.index} onPress={() => select(route)} />
+        ))}
+      </View>
+    </>
   );
 }
 
 const useThemed = themed(({ colors, card, floating }) => ({
+  fade: { position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     ...card,
     ...floating,

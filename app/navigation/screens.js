@@ -27,7 +27,7 @@ const BY_STAGE = {
   active: [
     { name: 'Tabs', component: Tabs, screens: pathsOf(TABS) },
     { name: 'Composer', component: ComposerView, path: 'app/compose', options: { animation: 'slide_from_bottom' } },
-    { name: 'Post', component: PostView, path: 'app/post/:postId' },
+    { name: 'Post', component: PostView, path: 'app/post/:postId', getId: ({ params }) => params.postId },
     { name: 'BlockedList', component: BlockedListView, path: 'app/blocked' },
     ...conversationScreens,
   ],

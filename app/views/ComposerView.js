@@ -93,7 +93,7 @@ export default function ComposerView({ navigation }) {
         {online && !venue && status !== 'locating' && <Note icon="walk-outline">{explain('not_present')}</Note>}
         {online && venue && <ErrorText>{post.refusal?.message}</ErrorText>}
         <Button
-          icon="pin"
+          icon="create-outline"
           label={
             uploading ? t('wall.composer.uploading', { percent: Math.round(progress * 100) }) : t('wall.composer.pin')
           }

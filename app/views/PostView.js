@@ -41,7 +41,7 @@ export default function PostView({ route, navigation }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { post, comments, refusal, gone } = useThread(postId);
-  const [typed, setTyped] = useState('');
+  const [draft, setDraft] = useState({ typed: '' });
   const [parentId, setParentId] = useState(null);
   const input = useRef(null);
   const scroll = useRef(null);
@@ -84,12 +84,11 @@ export default function PostView({ route, navigation }) {
       )}
       {post && !post.reported && (
         <CommentBar
-          key={post.id}
           ref={input}
           post={post}
           parent={parent}
-          typed={typed}
-          onType={setTyped}
+          draft={draft}
+          setDraft={setDraft}
           onCancelReply={() => setParentId(null)}
           onSent={onSent}
         />

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TEXT_LIMITS } from '../../../rules/limits';
@@ -19,14 +19,14 @@ import TextButton from '../TextButton';
 
 const COUNT_FROM = TEXT_LIMITS.comment - 50;
 
-/** Writes a comment, or a reply to `parent`. `typed` belongs to the screen, so that it outlasts this bar. */
-export default function CommentBar({ ref, post, parent, typed, onType, onCancelReply, onSent }) {
+/** Writes a comment, or a reply to `parent`. The `draft` belongs to the screen, so that it outlasts this bar. */
+export default function CommentBar({ ref, post, parent, draft, setDraft, onCancelReply, onSent }) {
   const { t } = useTranslation();
   const styles = useThemed();
   const paddingBottom = useFootSpace();
   const online = useOnline();
   // A named comment under one's own anonymous post would give its author away.
-  const [anonymous, setAnonymous] = useState(post.mine && post.anonymous);
+  const { typed, anonymous = post.mine && post.anonymous } = draft;
   const attempt = useRef({});
   const { text, problem, error } = readText('comment', typed);
   const length = countCharacters(text);
@@ -38,7 +38,7 @@ export default function CommentBar({ ref, post, parent, typed, onType, onCancelR
     if (attempt.current.key !== key) attempt.current = { key, id: newClientId() };
     await sendComment(post.id, { ...body, client_id: attempt.current.id });
     attempt.current = {};
-    onType((now) => (now === typed ? '' : now));
+    setDraft((now) => (now.typed === typed ? { ...now, typed: '' } : now));
     onSent();
   });
 
@@ -58,7 +58,7 @@ export default function CommentBar({ ref, post, parent, typed, onType, onCancelR
           icon={anonymous ? 'glasses' : 'glasses-outline'}
           kind={anonymous ? 'primary' : 'soft'}
           label={t('wall.comment.anonymous')}
-          onPress={() => setAnonymous(!anonymous)}
+          onPress={() => setDraft({ typed, anonymous: !anonymous })}
         />
         <TextBox
           ref={ref}
@@ -67,7 +67,7 @@ export default function CommentBar({ ref, post, parent, typed, onType, onCancelR
           label={t('wall.comment.label')}
           placeholder={hint}
           value={typed}
-          onChangeText={onType}
+          onChangeText={(changed) => setDraft({ ...draft, typed: changed })}
           readOnly={!online}
           style={styles.input}
         />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/look';
-import { loadThread } from '../../stores/posts';
+import { loadThread, useThreads } from '../../stores/posts';
 import Photo from '../Photo';
 import { showPhoto } from '../PhotoViewer';
 import Pill from '../Pill';
@@ -10,12 +10,12 @@ import UserText from '../UserText';
 import Byline from './Byline';
 
 /** A photo's shape on the wall, kept between upright 4:5 and wide 2:1. */
-export const frameOf = ({ width, height }) => ({ aspectRatio: Math.min(2, Math.max(0.8, width / height)) });
+const frameOf = ({ width, height }) => ({ aspectRatio: Math.min(2, Math.max(0.8, width / height)) });
 
 export default function PostBody({ post, thumb }) {
   const { t } = useTranslation();
   const { photo } = post;
-  const renew = () => loadThread(post.id);
+  const renew = () => loadThread(post.id).then(() => useThreads.getState()[post.id]?.post?.photo);
   const enlarge = () => showPhoto({ photo, onExpired: renew });
   return (
     <View style={styles.body}>

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE } from '../../constants/look';
+import { RADIUS, SPACE } from '../../constants/look';
 import { useAction } from '../../hooks/useAction';
 import { themed } from '../../hooks/useLook';
 import { useTabBarSpace } from '../../hooks/useTabBarSpace';
@@ -29,7 +29,7 @@ function NoPosts() {
   const { t } = useTranslation();
   const { prompt, refusal } = useWall();
   if (!prompt) return <Loading refusal={refusal} onRetry={refreshWall} />;
-  return <EmptyState compact icon="pin-outline" title={t('wall.empty.title')} message={t('wall.empty.message')} />;
+  return <EmptyState compact icon="create-outline" title={t('wall.empty.title')} message={t('wall.empty.message')} />;
 }
 
 export default function Wall() {
@@ -86,13 +86,9 @@ export default function Wall() {
           style={styles.wall}
         />
       </View>
-      <Button
-        icon="create-outline"
-        label={t('wall.post')}
-        disabled={!online}
-        onPress={compose}
-        style={[styles.post, { bottom: tabBarSpace }]}
-      />
+      <View style={[styles.post, { bottom: tabBarSpace }]}>
+        <Button icon="create-outline" label={t('wall.post')} disabled={!online} onPress={compose} />
+      </View>
     </View>
   );
 }
@@ -103,5 +99,5 @@ const useThemed = themed(({ colors, floating }) => ({
   offline: { paddingHorizontal: SPACE.lg, borderRadius: 0 },
   // iOS has no grayscale filter, so the fading carries it there.
   greyed: { filter: 'grayscale(1)', opacity: 0.75 },
-  post: { ...floating, position: 'absolute', end: SPACE.lg },
+  post: { ...floating, position: 'absolute', end: SPACE.lg, borderRadius: RADIUS.xl, backgroundColor: colors.card },
 }));

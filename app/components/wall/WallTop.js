@@ -12,6 +12,8 @@ import UserText from '../UserText';
 import Faces from './Faces';
 import PromptCard from './PromptCard';
 
+const LONG_NAME = 20;
+
 /** The cover, the venue with its faces, and the prompt. */
 export default function WallTop() {
   const { t } = useTranslation();
@@ -33,7 +35,7 @@ export default function WallTop() {
             </AppText>
           )}
         </View>
-        <UserText variant="title" role="heading">
+        <UserText variant={name?.length > LONG_NAME ? 'heading' : 'title'} role="heading" style={styles.name}>
           {name}
         </UserText>
         {prompt && <Faces />}
@@ -47,6 +49,7 @@ const styles = StyleSheet.create({
   top: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   corner: { minHeight: TOUCH_TARGET + SPACE.xs, alignItems: 'flex-start' },
   venue: { gap: 6, paddingVertical: 14 },
+  name: { marginBottom: 2 },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',
