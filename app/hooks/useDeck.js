@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { onServerEvent } from '../services/realtime';
 import { useHere } from '../stores/here';
 import { onSafetyChange } from '../stores/safety';
@@ -7,8 +7,9 @@ import { onSafetyChange } from '../stores/safety';
 const STALE_AFTER = ['connect', 'faces:changed', 'wall:changed'];
 
 /** A deck's `{ cards, failure }`, kept fresh while this screen is in front. */
-export function useDeck({ useCards, refresh }) {
+export function useDeck({ useCards, refresh, hold }) {
   const venueId = useHere((here) => here.venue?.id);
+  useEffect(() => hold(), [hold]);
   useFocusEffect(
     useCallback(() => {
       if (!venueId) return undefined;

@@ -2,17 +2,26 @@ import { useRef } from 'react';
 
 const FURTHEST_TAP = 10;
 
-/** Pressable props for something that can also be swiped. In a browser the end of a drag would count as a press. */
-export function useStillPress(onPress) {
-  const startX = useRef(undefined);
+/**
+ * Pressable props for something that can also be swiped or held. A browser would count the end of a drag as a press,
+ * and the lifting of a held finger as a click on the sheet that has opened under it.
+ */
+export function useStillPress(onPress, onLongPress) {
+  const touch = useRef({});
+  const hold = () => {
+    touch.current.held = true;
+    onLongPress();
+  };
   return {
     onPointerDown: ({ nativeEvent }) => {
-      startX.current = nativeEvent.pageX;
+      touch.current = { startX: nativeEvent.pageX };
     },
     onPress: ({ nativeEvent } = {}) => {
-      const dragged = Math.abs(nativeEvent?.pageX - startX.current) > FURTHEST_TAP;
-      startX.current = undefined;
+      const dragged = Math.abs(nativeEvent?.pageX - touch.current.startX) > FURTHEST_TAP;
+      touch.current = {};
       if (!dragged) onPress();
     },
+    onLongPress: onLongPress && hold,
+    onTouchEnd: (event) => touch.current.held && event.preventDefault(),
   };
 }

@@ -22,6 +22,7 @@ const venueId = () => useHere.getState().venue?.id;
 
 function createDeck(route) {
   const useCards = createAccountStore(() => UNLOADED);
+  let holders = 0;
   const reset = () => useCards.setState(UNLOADED);
 
   async function fetchCopy() {
@@ -29,7 +30,7 @@ function createDeck(route) {
     if (!askedFor) return null;
     const { people, super_like_at } = await api.get(`/venues/${askedFor}/${route}`);
     if (super_like_at !== undefined) useNextSuperLike.setState({ at: super_like_at });
-    return askedFor === venueId() ? inDealtOrder(useCards.getState().cards, people) : null;
+    return holders > 0 && askedFor === venueId() ? inDealtOrder(useCards.getState().cards, people) : null;
   }
 
   const { change, refresh } = createLiveCopy({
@@ -44,7 +45,11 @@ function createDeck(route) {
   return {
     useCards,
     refresh,
-    reset,
+    /** Keeps the cards until the returned function is called. When no screen holds them, the next deals afresh. */
+    hold() {
+      holders += 1;
+      return () => --holders === 0 && reset();
+    },
     update: (id, fields) =>
       change((cards) => cards && cards.map((card) => (card.id === id ? { ...card, ...fields } : card))),
     remove: (id) => change((cards) => cards && cards.filter((card) => card.id !== id)),

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import EmptyState from '../components/EmptyState';
 import Header from '../components/Header';
 import InboxSections from '../components/inbox/InboxSections';
+import TitleRow from '../components/inbox/TitleRow';
 import Loading from '../components/Loading';
 import Pill from '../components/Pill';
 import { SPACE } from '../constants/look';
@@ -31,10 +32,11 @@ export default function InboxView({ navigation }) {
   const empty = Object.keys(EMPTY_INBOX).every((list) => inbox[list].length === 0);
   return (
     <>
-      <Header
-        title={t('inbox.title')}
-        end={!online && <Pill kind="urgent" icon="cloud-offline-outline" label={t('common.offline')} />}
-      />
+      <Header>
+        <TitleRow variant="title" title={t('inbox.title')}>
+          {!online && <Pill kind="urgent" icon="cloud-offline-outline" label={t('common.offline')} />}
+        </TitleRow>
+      </Header>
       <ScrollView ref={scroll} contentContainerStyle={[styles.content, { paddingBottom }]}>
         <InboxSections inbox={inbox} />
         {empty && !inbox.loaded && <Loading refusal={inbox.failure} onRetry={refreshInbox} />}

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../components/AppText';
 import Header from '../components/Header';
+import TitleRow from '../components/inbox/TitleRow';
 import MatchDeck from '../components/match/MatchDeck';
 import SuperLikesLeft from '../components/match/SuperLikesLeft';
 import DeckGate from '../components/people/DeckGate';
-import { SPACE } from '../constants/look';
 import { useDeck } from '../hooks/useDeck';
 import { usePersonActions } from '../hooks/usePersonActions';
 import { useTabBarSpace } from '../hooks/useTabBarSpace';
@@ -32,12 +31,9 @@ export default function MatchView({ navigation }) {
   return (
     <View style={[styles.fill, { paddingBottom }]}>
       <Header>
-        <View style={styles.top}>
-          <AppText variant="title" role="heading">
-            {t('match.title')}
-          </AppText>
+        <TitleRow variant="title" title={t('match.title')}>
           {deck.cards && <SuperLikesLeft />}
-        </View>
+        </TitleRow>
       </Header>
       {cards.length > 0 ? (
         <MatchDeck key={deal} cards={cards} onVerdict={decide} />
@@ -55,11 +51,4 @@ export default function MatchView({ navigation }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
 });

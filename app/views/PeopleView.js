@@ -11,8 +11,6 @@ export default function PeopleView({ route, navigation }) {
   const { t } = useTranslation();
   const deck = useDeck(peopleDeck);
   const goBack = useGoBack();
-  // The next visit deals the cards afresh, nearest first.
-  useEffect(() => peopleDeck.reset, []);
 
   // The person in front is kept in the route, so that a reload returns to them. If they go, the next takes their place.
   const cards = deck.cards ?? [];

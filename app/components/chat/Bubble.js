@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/look';
 import { themed } from '../../hooks/useLook';
+import { useStillPress } from '../../hooks/useStillPress';
 import { formatClockTime } from '../../utils/clockTime';
 import AppText from '../AppText';
 import Gradient from '../Gradient';
@@ -19,6 +20,7 @@ function captionOf({ message, status, openingLine }, t) {
 export default function Bubble({ row, speaker, onPress, onLongPress = onPress }) {
   const { t } = useTranslation();
   const styles = useThemed();
+  const press = useStillPress(onPress, onLongPress);
   const { message, status, startsGroup, endsGroup } = row;
   const { mine, reported, text } = message;
   const failed = status === 'failed';
@@ -43,8 +45,7 @@ export default function Bubble({ row, speaker, onPress, onLongPress = onPress })
         <Pressable
           role="button"
           aria-label={label}
-          onPress={onPress}
-          onLongPress={onLongPress}
+          {...press}
           style={({ pressed }) => [shape, pressed && styles.pressed]}
         >
           {words}

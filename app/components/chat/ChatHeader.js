@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CHAT_LIFE, MINUTE } from '../../../rules/limits';
@@ -31,7 +32,7 @@ function TimeBar({ endsAt }) {
 }
 
 /** Who the chat is with, how long it has left, and Block within one tap. */
-export default function ChatHeader({ chat, onDeleted }) {
+function ChatHeader({ chat, onDeleted }) {
   const { t } = useTranslation();
   const styles = useThemed();
   const { width, fontScale } = useWindowDimensions();
@@ -71,6 +72,8 @@ export default function ChatHeader({ chat, onDeleted }) {
     </>
   );
 }
+
+export default memo(ChatHeader);
 
 const useThemed = themed(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },

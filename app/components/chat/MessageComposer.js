@@ -80,7 +80,7 @@ export default function MessageComposer({ draftId, label, busy, error, onSend })
 }
 
 const styles = StyleSheet.create({
-  composer: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  composer: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
   counter: { alignSelf: 'flex-end' },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
   input: { flex: 1, maxHeight: 146, borderRadius: HEIGHT / 2, ...Platform.select({ web: { fieldSizing: 'content' } }) },

@@ -83,7 +83,6 @@ export default function MessageList({ chat, thread }) {
     <View style={styles.fill}>
       <LegendList
         ref={list}
-        testID="messages"
         data={rows}
         keyExtractor={keyOf}
         itemsAreEqual={sameBubbleRow}
@@ -117,7 +116,7 @@ export default function MessageList({ chat, thread }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { paddingBottom: SPACE.sm },
+  content: { paddingBottom: SPACE.xs },
   preface: { alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.lg },
   jump: {
     position: 'absolute',

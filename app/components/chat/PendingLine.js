@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/look';
@@ -8,7 +9,7 @@ import { declineLine, refreshInbox } from '../../stores/inbox';
 import { notify, notifyRefusal } from '../../stores/notice';
 import Countdown from '../Countdown';
 import Header from '../Header';
-import AppText from '../AppText';
+import TitleRow from '../inbox/TitleRow';
 import Fact from '../people/Fact';
 import PersonSummary from '../people/PersonSummary';
 import SafetyButtons, { QuietButton } from '../people/SafetyButtons';
@@ -28,25 +29,34 @@ export default function PendingLine({ opener }) {
     goBack();
     notify(t('chat.line.declined'));
   }, notifyRefusal);
+  const scroll = useRef(null);
+  const showLine = () => scroll.current?.scrollToEnd({ animated: false });
   const row = { message: opener, status: 'sent', openingLine: true, startsGroup: true, endsGroup: true };
 
   return (
     <AboveKeyboard>
-      <Header leave="back" end={<Countdown endsAt={opener.expires_at} />}>
-        <AppText variant="heading" role="heading">
-          {t(mine ? 'chat.line.yours' : 'chat.line.theirs')}
-        </AppText>
+      <Header leave="back">
+        <TitleRow title={t(mine ? 'chat.line.yours' : 'chat.line.theirs')}>
+          <Countdown endsAt={opener.expires_at} />
+        </TitleRow>
       </Header>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {/* As in a chat, the line stays in view at the foot on a short screen and above the keyboard. */}
+      <ScrollView
+        ref={scroll}
+        onLayout={showLine}
+        onContentSizeChange={showLine}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.block}>
           <PersonSummary person={person} onExpired={refreshInbox} />
         </View>
-        <Bubble row={row} speaker={mine ? t('chat.you') : person.first_name} />
         <View style={[styles.block, styles.facts]}>
           <Fact icon="hourglass-outline">{t(mine ? 'chat.line.waiting' : 'chat.line.terms')}</Fact>
           {mine && <Fact icon="phone-portrait-outline">{t('people.write.whenSeen')}</Fact>}
         </View>
-        <SafetyButtons person={person} opener={mine ? undefined : opener}>
+        <Bubble row={row} speaker={mine ? t('chat.you') : person.first_name} />
+        <SafetyButtons person={person} opener={mine ? undefined : opener} style={styles.block}>
           {!mine && (
             <QuietButton
               icon="close-circle-outline"
@@ -71,7 +81,7 @@ export default function PendingLine({ opener }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.sm, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
+  content: { flexGrow: 1, gap: SPACE.sm, paddingTop: SPACE.lg },
   block: { paddingHorizontal: SPACE.lg },
   facts: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACE.md, paddingTop: SPACE.lg },
 });

@@ -29,7 +29,7 @@ const useThemed = themed(({ card, colors }) => ({
     alignItems: 'center',
     gap: SPACE.sm,
     marginHorizontal: SPACE.lg,
-    marginBottom: SPACE.sm,
+    marginTop: SPACE.xs,
     paddingHorizontal: 14,
     borderRadius: RADIUS.lg,
   },

@@ -45,10 +45,9 @@ export default function InboxRow({
 }) {
   const { t } = useTranslation();
   const styles = useThemed();
-  const press = useStillPress(onPress);
+  const press = useStillPress(onPress, actions && (() => showActions({ title, actions })));
   const Words = preview ? UserText : AppText;
   const menu = actions && {
-    onLongPress: () => showActions({ title, actions }),
     accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
       actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
@@ -63,7 +62,7 @@ export default function InboxRow({
       <View style={styles.words}>
         <View style={styles.top}>
           <View style={styles.name}>
-            <UserText variant="strong" numberOfLines={1}>
+            <UserText variant="strong" numberOfLines={person ? 1 : undefined}>
               {title}
             </UserText>
             {person?.sample && <Pill kind="neutral" label={t('common.sample')} />}

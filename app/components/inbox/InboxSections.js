@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CHAT_ENDING_SOON } from '../../constants/chat';
 import { SPACE } from '../../constants/look';
-import { chatRoute, lineRoute, sendLineRoute } from '../../navigation/conversationRoutes';
-import { awaitsMyAnswer, deadlineOf, findWith } from '../../utils/inboxChanges';
-import { isolate } from '../../utils/text';
-import InboxRow from './InboxRow';
-import { chatActions, endedChatActions, lineActions, unmatchAction } from './rowActions';
+import { deadlineOf, findWith } from '../../utils/inboxChanges';
+import { ChatRow, EndedChatRow, LineRow, MatchRow, SuperLikesRow } from './rows';
 import SectionTitle from './SectionTitle';
 
 const theirsThenSoonest = (a, b) => a.mine - b.mine || deadlineOf(a) - deadlineOf(b);
-const lastActive = (chat) => Date.parse(chat.last_message?.sent_at ?? chat.opened_at);
+const latestFirst = (a, b) => Date.parse(b.last_message.sent_at) - Date.parse(a.last_message.sent_at);
+const rowsOf = (Row, items) => items.map((item) => <Row key={item.id} item={item} />);
 
 function Section({ title, rows }) {
   if (rows.length === 0) return null;
@@ -23,77 +19,18 @@ function Section({ title, rows }) {
   );
 }
 
-export default function InboxSections({ inbox }) {
+export default function InboxSections({ inbox: { super_likes, openers, chats, ended_chats, matches } }) {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  const wordsOf = (message) => {
-    if (!message) return { note: t('inbox.noMessages') };
-    if (message.reported) return { note: t('safety.reported') };
-    return { preview: message.mine ? t('inbox.youSaid', { text: isolate(message.text) }) : message.text };
-  };
-
-  const lines = [...inbox.openers]
-    .sort(theirsThenSoonest)
-    .map((opener) => (
-      <InboxRow
-        key={opener.id}
-        person={opener.person}
-        {...wordsOf(opener)}
-        unread={awaitsMyAnswer(opener) ? 1 : 0}
-        countdown={{ endsAt: opener.expires_at }}
-        actions={lineActions(opener)}
-        onPress={() => navigate(...lineRoute(opener.id))}
-      />
-    ));
-  const chats = [...inbox.chats]
-    .sort((a, b) => lastActive(b) - lastActive(a))
-    .map((chat) => (
-      <InboxRow
-        key={chat.id}
-        person={chat.person}
-        ring={chat.together ? 'here' : undefined}
-        {...wordsOf(chat.last_message)}
-        unread={chat.unread}
-        countdown={{ endsAt: chat.ends_at, urgentBelow: CHAT_ENDING_SOON }}
-        actions={chatActions(chat)}
-        onPress={() => navigate(...chatRoute(chat.id))}
-      />
-    ));
-  const ended = inbox.ended_chats.map((chat) => (
-    <InboxRow
-      key={chat.id}
-      icon="hourglass-outline"
-      title={t('inbox.ended')}
-      note={t(chat.reported ? 'safety.reported' : 'inbox.endedNote')}
-      actions={endedChatActions(chat)}
-      onPress={() => navigate(...chatRoute(chat.id))}
-    />
-  ));
-  const matches = inbox.matches
-    .filter(({ person }) => !findWith(inbox.chats, person.id))
-    .map(({ id, person }) => (
-      <InboxRow
-        key={id}
-        person={person}
-        note={t('inbox.writeFirst')}
-        actions={[unmatchAction(id)]}
-        onPress={() => navigate(...sendLineRoute(person.id))}
-      />
-    ));
-
+  const withoutChat = matches.filter(({ person }) => !findWith(chats, person.id));
   return (
     <>
-      {inbox.super_likes.length > 0 && (
-        <InboxRow
-          icon="star"
-          title={t('match.superLikes')}
-          note={t('match.waiting', { count: inbox.super_likes.length })}
-          onPress={() => navigate('SuperLikes')}
-        />
-      )}
-      <Section title={t('inbox.lines')} rows={lines} />
-      <Section title={t('inbox.chats')} rows={[...chats, ...ended]} />
-      <Section title={t('inbox.matches')} rows={matches} />
+      {super_likes.length > 0 && <SuperLikesRow count={super_likes.length} />}
+      <Section title={t('inbox.lines')} rows={rowsOf(LineRow, [...openers].sort(theirsThenSoonest))} />
+      <Section
+        title={t('inbox.chats')}
+        rows={[...rowsOf(ChatRow, [...chats].sort(latestFirst)), ...rowsOf(EndedChatRow, ended_chats)]}
+      />
+      <Section title={t('inbox.matches')} rows={rowsOf(MatchRow, withoutChat)} />
     </>
   );
 }

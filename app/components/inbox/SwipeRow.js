@@ -8,55 +8,70 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
 
-/** Slides toward the start of the line to uncover `actions`. */
+const ACTION_WIDTH = 96;
+
+/**
+ * Slides toward the start of the line to uncover `actions`. The swipeable only makes room for them: inside it, its
+ * unused right-hand layer would lie over those on the left and take their taps.
+ */
 export default function SwipeRow({ actions, children }) {
   const styles = useThemed();
   const direction = useDirection();
   const row = useRef(null);
-  const [open, setOpen] = useState(false);
-  const renderActions = () => (
-    <View dir={direction} aria-hidden={!open} inert={!open} style={styles.actions}>
-      {actions.map(({ label, icon, onPress }) => (
-        <Tappable
-          key={label}
-          label={label}
-          style={styles.action}
-          onPress={() => {
-            row.current.close();
-            onPress();
-          }}
-        >
-          <Icon name={icon} tone="danger" />
-          <AppText variant="label" tone="danger" center maxFontSizeMultiplier={1.3}>
-            {label}
-          </AppText>
-        </Tappable>
-      ))}
-    </View>
-  );
-  // In a browser the swipeable measures itself wrongly under `dir="rtl"`, so only its content is given the direction.
+  const [state, setState] = useState('closed');
+  const open = state === 'open';
+  const renderRoom = () => <View style={{ width: actions.length * (ACTION_WIDTH + SPACE.sm) }} />;
   return (
-    <View dir="ltr">
-      <ReanimatedSwipeable
-        ref={row}
-        {...{ [direction === 'rtl' ? 'renderLeftActions' : 'renderRightActions']: renderActions }}
-        overshootLeft={false}
-        overshootRight={false}
-        onSwipeableWillOpen={() => setOpen(true)}
-        onSwipeableWillClose={() => setOpen(false)}
-        containerStyle={styles.container}
-      >
-        <View dir={direction}>{children}</View>
-      </ReanimatedSwipeable>
+    <View>
+      {state !== 'closed' && (
+        <View aria-hidden={!open} inert={!open} style={[styles.actions, open && styles.inFront]}>
+          {actions.map(({ label, icon, onPress }) => (
+            <Tappable
+              key={label}
+              label={label}
+              style={styles.action}
+              onPress={() => {
+                row.current.close();
+                onPress();
+              }}
+            >
+              <Icon name={icon} tone="danger" />
+              <AppText variant="label" tone="danger" center>
+                {label}
+              </AppText>
+            </Tappable>
+          ))}
+        </View>
+      )}
+      {/* In a browser the swipeable measures itself wrongly under dir="rtl". */}
+      <View dir="ltr">
+        <ReanimatedSwipeable
+          ref={row}
+          {...{ [direction === 'rtl' ? 'renderLeftActions' : 'renderRightActions']: renderRoom }}
+          overshootLeft={false}
+          overshootRight={false}
+          onSwipeableOpenStartDrag={() => setState('moving')}
+          onSwipeableCloseStartDrag={() => setState('moving')}
+          onSwipeableWillOpen={() => setState('open')}
+          onSwipeableWillClose={() => setState('moving')}
+          onSwipeableClose={() => setState('closed')}
+          containerStyle={styles.container}
+          childrenContainerStyle={styles.slider}
+        >
+          <View dir={direction}>{children}</View>
+        </ReanimatedSwipeable>
+      </View>
     </View>
   );
 }
 
 const useThemed = themed(({ colors }) => ({
   container: { overflow: 'visible' },
-  actions: { flexDirection: 'row', gap: SPACE.sm, paddingStart: SPACE.sm },
+  slider: { borderRadius: RADIUS.lg, backgroundColor: colors.ground },
+  actions: { position: 'absolute', top: 0, bottom: 0, end: 0, flexDirection: 'row', gap: SPACE.sm },
+  inFront: { zIndex: 1 },
   action: {
-    width: 96,
+    width: ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

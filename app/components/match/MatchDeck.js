@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { SPACE } from '../../constants/look';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -14,7 +14,7 @@ const idOf = (card) => card.id;
 function stacked(place) {
   'worklet';
   const depth = Math.min(Math.abs(place), 1);
-  return { zIndex: Math.round(10 - place), transform: [{ translateY: depth * 22 }, { scale: 1 - depth * 0.06 }] };
+  return { zIndex: Math.round(10 - place), transform: [{ scale: 1 - depth * 0.04 }] };
 }
 
 /** The carousel holds the stack. It knows no upward swipe, so the top card's own gesture decides. */
@@ -79,5 +79,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.xs,
   },
-  verdicts: { flexDirection: 'row', direction: 'ltr', alignItems: 'center', gap: SPACE.md },
+  verdicts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    ...Platform.select({ native: { direction: 'ltr' } }),
+  },
 });

@@ -7,11 +7,15 @@ export default function SuperLikesLeft() {
   const { t } = useTranslation();
   const { at } = useNextSuperLike();
   const available = useHasPassed(at ? Date.parse(at) : 0);
+  const label = t(available ? 'match.oneLeft' : 'match.noneLeft');
   return (
     <Pill
       icon="star"
       kind={available ? 'accent' : 'neutral'}
-      label={t(available ? 'match.oneLeft' : 'match.noneLeft')}
+      accessible
+      role="img"
+      aria-label={`${t('match.superLikes')}: ${label}`}
+      label={label}
     />
   );
 }

@@ -73,7 +73,7 @@ export default function SwipeCard({ ref, card, onTop, onVerdict }) {
       <Animated.View style={[styles.card, moved]}>
         <PersonCover card={card} onExpired={matchDeck.refresh} style={styles.cover}>
           {Boolean(card.line) && (
-            <UserText tone="white" numberOfLines={4}>
+            <UserText tone="white" numberOfLines={3}>
               {card.line}
             </UserText>
           )}
@@ -86,9 +86,9 @@ export default function SwipeCard({ ref, card, onTop, onVerdict }) {
   );
 }
 
-const useThemed = themed(({ colors }) => ({
+const useThemed = themed(({ card, colors }) => ({
   card: { flex: 1, margin: SPACE.lg, marginBottom: SPACE.md },
-  cover: { flex: 1, borderRadius: RADIUS.xl },
+  cover: { ...card, flex: 1, borderRadius: RADIUS.xl },
   stampPlace: { position: 'absolute', top: '22%', start: 0, end: 0, alignItems: 'center', pointerEvents: 'none' },
   stamp: {
     paddingHorizontal: SPACE.xl,

@@ -1,13 +1,19 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { RADIUS, SPACE, TYPE } from '../../constants/look';
+import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../../constants/look';
 import { themed, useLook } from '../../hooks/useLook';
 import { useStillPress } from '../../hooks/useStillPress';
 import AppText from '../AppText';
 import { colorOf, initialOf } from '../Avatar';
 import Photo from '../Photo';
 import UserText from '../UserText';
+
+// Opacities, as the last two digits of a hex colour.
+const SHEEN = '4D';
+const CLEAR = '00';
+const CORNER = { x: 0, y: 0 };
+const LONGEST_LARGE_NAME = 14;
 
 function Tag({ label, dot }) {
   const styles = useThemed();
@@ -28,56 +34,66 @@ export default function PersonCover({ card, onEnlarge, onExpired, actions, style
   const { colors } = useLook();
   const press = useStillPress(onEnlarge);
   return (
-    <View style={[styles.cover, { backgroundColor: colorOf(card, colors) }, style]}>
+    <View style={[styles.cover, style, { backgroundColor: colorOf(card, colors) }]}>
       {card.photo ? (
         <Photo photo={card.photo} onExpired={onExpired} style={StyleSheet.absoluteFill} />
       ) : (
-        <View aria-hidden style={styles.initialPlace}>
-          <Text allowFontScaling={false} selectable={false} style={[TYPE.title, styles.initial]}>
+        <LinearGradient
+          colors={[colors.white + SHEEN, colors.white + CLEAR]}
+          start={CORNER}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View aria-hidden style={styles.picture}>
+        {!card.photo && (
+          <Text allowFontScaling={false} style={[TYPE.title, styles.initial]}>
             {initialOf(card)}
           </Text>
-        </View>
-      )}
+        )}
+        <LinearGradient colors={[colors.black + CLEAR, colors.scrim]} style={styles.dusk} />
+      </View>
       {card.photo && onEnlarge && (
         <Pressable role="button" aria-label={t('common.enlargePhoto')} style={StyleSheet.absoluteFill} {...press} />
       )}
-      <LinearGradient colors={['transparent', colors.scrim, colors.ink]} locations={[0, 0.5, 1]} style={styles.fade}>
-        <View style={styles.words}>
-          <View style={styles.wrap}>
-            {card.here_now && <Tag dot label={t('common.hereNow')} />}
-            {card.follows_you && <Tag label={t('people.followsYou')} />}
-            {card.sample && <Tag label={t('common.sample')} />}
-          </View>
-          <View style={[styles.wrap, styles.baseline]}>
-            <UserText variant="title" tone="white" role="heading">
-              {card.first_name}
-            </UserText>
-            <AppText tone="white" direction="ltr">
-              {card.age_range}
-            </AppText>
-          </View>
-          {children}
+      <LinearGradient colors={[colors.scrim, colors.ink]} style={[styles.foot, actions && styles.besideActions]}>
+        <View style={styles.wrap}>
+          {card.here_now && <Tag dot label={t('common.hereNow')} />}
+          {card.follows_you && <Tag label={t('people.followsYou')} />}
+          {card.sample && <Tag label={t('common.sample')} />}
         </View>
-        {actions && <View style={styles.actions}>{actions}</View>}
+        <View style={[styles.wrap, styles.baseline]}>
+          <UserText
+            variant={card.first_name.length > LONGEST_LARGE_NAME ? 'heading' : 'title'}
+            tone="white"
+            role="heading"
+          >
+            {card.first_name}
+          </UserText>
+          <AppText tone="white" direction="ltr">
+            {card.age_range}
+          </AppText>
+        </View>
+        {children}
       </LinearGradient>
+      {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
 }
 
 const useThemed = themed(({ colors }) => ({
-  cover: { justifyContent: 'flex-end', overflow: 'hidden', userSelect: 'none' },
-  initialPlace: { position: 'absolute', inset: 0, bottom: '14%', alignItems: 'center', justifyContent: 'center' },
-  initial: { fontSize: 128, lineHeight: 200, color: colors.white, opacity: 0.6 },
-  fade: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: SPACE.sm,
-    padding: SPACE.lg,
-    paddingTop: SPACE.xxl,
-    minHeight: 180,
-    pointerEvents: 'box-none',
+  cover: { overflow: 'hidden', userSelect: 'none' },
+  picture: {
+    flexGrow: 1,
+    flexShrink: 1000,
+    flexBasis: 170,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
   },
-  words: { flex: 1, gap: SPACE.xs, pointerEvents: 'none' },
+  initial: { fontSize: 120, lineHeight: 170, color: colors.white, opacity: 0.7 },
+  dusk: { position: 'absolute', start: 0, end: 0, bottom: 0, height: 88 },
+  foot: { flexShrink: 1, gap: SPACE.xs, padding: SPACE.lg, paddingTop: SPACE.xs, pointerEvents: 'none' },
+  besideActions: { paddingEnd: SPACE.lg + TOUCH_TARGET + SPACE.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.xs },
   baseline: { alignItems: 'baseline', rowGap: 0 },
   tag: {
@@ -91,5 +107,5 @@ const useThemed = themed(({ colors }) => ({
     backgroundColor: colors.white,
   },
   dot: { width: 7, height: 7, borderRadius: RADIUS.pill, backgroundColor: colors.buttonGradient[0] },
-  actions: { gap: SPACE.sm },
+  actions: { position: 'absolute', end: SPACE.lg, bottom: SPACE.lg, gap: SPACE.sm },
 }));

@@ -29,6 +29,6 @@ export default function SafetyButtons({ person, opener, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.xs },
   button: { paddingHorizontal: SPACE.sm, gap: SPACE.xs },
 });
