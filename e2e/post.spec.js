@@ -1,0 +1,110 @@
+import { expectAccessible } from './support/access.js';
+import { expect, OUTSIDE, test } from './support/fixtures.js';
+import { button, heading, openPost, postSaying, requestDemoLink } from './support/wall.js';
+
+async function comment(page, text) {
+  await page.getByLabel('Your comment').fill(text);
+  await button(page, 'Send comment').click();
+  await expect(page.getByLabel('Your comment')).toHaveValue('');
+}
+
+test('reactions, comments, replies and deletions reach the other reader live', async ({ visitor }) => {
+  const salma = await visitor({ name: 'Salma' });
+  const omar = await visitor({ name: 'Omar' });
+  await salma.post({ text: 'Backgammon?' });
+  const opened = await openPost(omar.page, 'Backgammon?');
+  await opened.getByRole('checkbox', { name: '👍 0' }).click();
+  await opened.getByRole('checkbox', { name: '😂 0' }).click();
+  await comment(omar.page, 'I am in');
+  await expect(postSaying(salma.page, 'Backgammon?').getByRole('checkbox')).toHaveAccessibleName('😂 1');
+  await button(salma.page, '1 comment').click();
+  await button(salma.page, 'Reply').click();
+  await comment(salma.page, 'By the window');
+  await expect(omar.page.getByTestId('reply')).toContainText('By the window');
+  await expect(button(omar.page.getByTestId('reply'), 'Reply')).toHaveCount(0);
+
+  await button(omar.page.getByTestId('comment'), 'Delete').click();
+  await button(omar.page.getByRole('dialog'), 'Delete').click();
+  await expect(heading(salma.page, 'No comments yet')).toBeVisible();
+  await button(salma.page, 'Delete').click();
+  await button(salma.page.getByRole('dialog'), 'Delete').click();
+  await expect(heading(salma.page, 'Nothing on the wall yet')).toBeVisible();
+  await expect(heading(omar.page, "This post isn't on the wall any more.")).toBeVisible();
+});
+
+test('a reported post or comment shows only as reported', async ({ hena, visitor }) => {
+  const { page } = await visitor({ name: 'Salma' });
+  const omar = await hena.member({ name: 'Omar' });
+  const { id } = await omar.post({ text: 'Buy followers' });
+  await omar.api('POST', `/posts/${id}/comments`, { text: 'Cheap today', anonymous: false });
+  const opened = await openPost(page, 'Buy followers');
+  for (const item of [page.getByTestId('comment'), opened]) {
+    await button(item, 'Report').click();
+    await page.getByRole('radio', { name: 'Spam or scam' }).click();
+    await button(page, 'Send report').click();
+    await expect(item).toContainText('Reported');
+  }
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('post')).toContainText('Reported');
+  await expect(page.getByText(/Buy followers|Cheap today/)).toHaveCount(0);
+});
+
+test('one tap blocks an anonymous author or a person, each without touching the other', async ({ hena, visitor }) => {
+  const { page } = await visitor({ name: 'Salma' });
+  const omar = await hena.member({ name: 'Omar' });
+  await omar.post({ text: 'Signed' });
+  await omar.post({ text: 'Unsigned', anonymous: true });
+  await button(await openPost(page, 'Unsigned'), 'Block author').click();
+  await expect(page.getByTestId('post').filter({ visible: true })).toHaveText([/Omar.*Signed/]);
+  await expect(button(page, 'Omar, here now')).toBeVisible();
+
+  await button(await openPost(page, 'Signed'), 'Block author').click();
+  await expect(heading(page, 'Nothing on the wall yet')).toBeVisible();
+  await expect(button(page, 'Omar, here now')).toBeHidden();
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, 'Blocked people').click();
+  await expect(page.getByTestId('block').filter({ hasText: 'Anonymous author' })).toContainText('Unsigned');
+  await button(page.getByTestId('block').filter({ hasText: 'Omar' }), 'Unblock').click();
+  await expect(page.getByTestId('block')).toHaveCount(1);
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Here' }).click();
+  await expect(page.getByTestId('post').filter({ visible: true })).toHaveText([/Omar.*Signed/]);
+});
+
+test('leaving the venue closes an open post', async ({ visitor }) => {
+  const { page, post, moveTo } = await visitor({ name: 'Salma' });
+  await post({ text: 'Inside only' });
+  await openPost(page, 'Inside only');
+  await moveTo(OUTSIDE);
+  await expect(heading(page, 'This wall is only for people who are there now.')).toBeVisible();
+  await expect(page.getByText('Inside only')).toHaveCount(0);
+});
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds nothing serious from sign-in to Settings in ${colorScheme}`, async ({ hena, phone, visitor }) => {
+    const newcomer = await phone({ colorScheme });
+    await newcomer.goto('/');
+    await expect(button(newcomer, 'Send the link')).toBeVisible();
+    await expectAccessible(newcomer);
+    await requestDemoLink(newcomer, 'new@example.com');
+    await button(newcomer, 'Continue').click();
+    await expectAccessible(newcomer);
+
+    const omar = await hena.member({ name: 'Omar' });
+    const { id } = await omar.post({ text: 'Hello' });
+    await omar.api('PUT', `/posts/${id}/reaction`, { emoji: '👍' });
+    await omar.api('POST', `/posts/${id}/comments`, { text: 'Again', anonymous: true });
+    const { page } = await visitor({ name: 'Salma', colorScheme });
+    await expect(postSaying(page, 'Hello')).toBeVisible();
+    await expectAccessible(page);
+    for (const name of ['Post', 'Close', '1 comment', 'Report', 'Close', 'Back']) {
+      await button(page, name).first().click();
+      await expectAccessible(page);
+    }
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await expectAccessible(page);
+    await button(page, 'Privacy notice').click();
+    await expectAccessible(page);
+  });
+}
