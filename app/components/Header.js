@@ -19,7 +19,7 @@ export default function Header({ title, leave, end, children }) {
   const { top } = useSafeAreaInsets();
   const goBack = useGoBack();
   return (
-    <View style={[styles.header, { paddingTop: top + SPACE.md }]}>
+    <View testID="header" style={[styles.header, { paddingTop: top + SPACE.md }]}>
       {leave && <RoundButton icon={LEAVE_ICONS[leave]} label={t(`common.${leave}`)} onPress={goBack} />}
       <View style={styles.middle}>
         {children ?? (

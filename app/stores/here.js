@@ -18,6 +18,7 @@ import { createAccountStore } from './accountStore';
 import { useDemo } from './demo';
 
 const DEMO_ACCURACY_M = 5;
+const QUICK_RECHECKS = 3;
 const NO_PERMISSION = ['ask', 'denied'];
 
 /**
@@ -39,7 +40,8 @@ let track = EMPTY_TRACK;
 let turn = 0;
 let timer;
 let watching = false;
-let lastRecheckAt = -Infinity;
+let doubting = false;
+let rechecks = [];
 
 const leave = (status, more) => useHere.setState({ status, venue: null, weak: false, ...more });
 
@@ -124,8 +126,8 @@ function fade() {
   leave('locating');
   track = forceCheck(track);
   // One account on two devices in two places would otherwise take the presence from each other without pause.
-  if (Math.abs(serverNow() - lastRecheckAt) < READ_FIX_EVERY) return;
-  lastRecheckAt = serverNow();
+  rechecks = [...rechecks.filter((at) => serverNow() - at < READ_FIX_EVERY), serverNow()];
+  if (rechecks.length > QUICK_RECHECKS) return;
   step();
 }
 
@@ -146,7 +148,7 @@ export function watchPresence() {
     onRefusal(({ code }) => code === 'not_present' && doubtPresence()),
   ];
   watching = true;
-  lastRecheckAt = -Infinity;
+  rechecks = [];
   aimFade(useHere.getState());
   checkNow();
   return () => {
@@ -159,7 +161,6 @@ export function watchPresence() {
 }
 
 /** A refusal may be about another venue, such as an old link's post, so this venue is asked about before leaving it. */
-let doubting = false;
 async function doubtPresence() {
   const { venue } = useHere.getState();
   if (!venue || doubting) return;

@@ -92,11 +92,13 @@ export function refreshFacesSoon() {
   }, FACES_SETTLE);
 }
 
+let joinRefused = false;
+
 /** Joins before fetching, so that nothing falls between the two. */
 async function openWall() {
   const id = venueId();
   if (!id) return;
-  await askServer('wall:join', { venue_id: id });
+  joinRefused = (await askServer('wall:join', { venue_id: id }))?.ok === false;
   await refreshWall();
 }
 
@@ -131,8 +133,11 @@ export function watchWall(userId) {
   };
   const onHere = (now, before) => {
     cacheSoon();
-    if (now.venue?.id === before.venue?.id)
-      return now.seenAt !== before.seenAt && useWall.getState().refusal && openWall();
+    if (now.venue?.id === before.venue?.id) {
+      // A cached wall is opened before its check is answered, and may have been refused.
+      if (now.seenAt !== before.seenAt && (joinRefused || useWall.getState().refusal)) openWall();
+      return;
+    }
     heardMeanwhile = null;
     useWall.setState(useWall.getInitialState(), true);
     cachedWall.drop();

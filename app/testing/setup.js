@@ -1,5 +1,6 @@
 import axios from 'axios';
 import 'react-native-gesture-handler/jestSetup';
+import { resetPhone } from './phone';
 import { adapter, resetServer } from './server';
 
 jest.mock('socket.io-client', () => require('./socket'));
@@ -20,7 +21,12 @@ jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   default: { expoConfig: { scheme: 'hena', extra: { serverUrl: 'https://hena.test' } } },
 }));
+jest.mock('expo-location', () => require('./phone').location);
+jest.mock('expo-secure-store', () => require('./phone').secureStore);
+jest.mock('expo-linking', () => require('./phone').linking);
+jest.mock('expo-localization', () => require('./phone').localization);
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 
 axios.defaults.adapter = adapter;
 beforeEach(resetServer);
+beforeEach(resetPhone);

@@ -1,0 +1,113 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { FADE_AFTER, MINUTE } from '../../rules/limits';
+import { FIX_TIMEOUT } from '../services/location';
+import { killApp, pass, startApp, tap, VENUE } from '../testing/app';
+import { CAFE_FIX, linking, location, phone, setAppState } from '../testing/phone';
+import { answer, connectionLost, refusal, requestsTo } from '../testing/server';
+import { currentSocket } from '../testing/socket';
+
+const OFFLINE = {
+  'GET /config': connectionLost,
+  'GET /me': connectionLost,
+  'POST /here': connectionLost,
+  'GET /inbox': connectionLost,
+  'GET /venues/v1/wall': connectionLost,
+};
+
+async function returnToApp(whileAway = () => {}) {
+  act(() => setAppState('background'));
+  await whileAway();
+  act(() => setAppState('active'));
+  await pass(50);
+}
+
+test('the system asks for location only after the app has said why', async () => {
+  phone.permission = { status: 'undetermined' };
+  await startApp();
+  expect(location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  await tap('Allow location');
+  expect(screen.getByText(VENUE.name)).toBeVisible();
+});
+
+test('denied permission offers settings, and the wall opens on coming back from them', async () => {
+  phone.permission = { status: 'denied' };
+  await startApp();
+  await tap('Open settings');
+  expect(linking.openSettings).toHaveBeenCalled();
+  expect(requestsTo('POST /here')).toEqual([]);
+  await returnToApp(() => (phone.permission = { status: 'granted' }));
+  expect(screen.getByText(VENUE.name)).toBeVisible();
+});
+
+test('approximate permission asks for the precise one', async () => {
+  phone.permission = { status: 'granted', [Platform.OS]: { accuracy: Platform.OS === 'ios' ? 'reduced' : 'coarse' } };
+  await startApp();
+  expect(screen.getByText('Hena needs precise location')).toBeVisible();
+});
+
+test("location switched off leads to the phone's own switch where there is a way to it", async () => {
+  phone.locationOn = false;
+  await startApp();
+  await tap('Open settings');
+  expect(Platform.OS === 'android' ? linking.sendIntent : linking.openSettings).toHaveBeenCalled();
+});
+
+test('a fix that never comes ends in advice', async () => {
+  phone.fix = new Promise(() => {});
+  await startApp();
+  expect(screen.getByText('Finding your place')).toBeVisible();
+  await pass(FIX_TIMEOUT);
+  expect(screen.getByText('No location yet')).toBeVisible();
+});
+
+test("a mocked fix is declared, and the server's refusal closes the wall", async () => {
+  await startApp();
+  answer({ 'POST /here': ({ body }) => (body.mocked ? refusal('location_mocked') : {}) });
+  await returnToApp(() => (phone.fix = { ...CAFE_FIX, mocked: true }));
+  expect(screen.getByText(/fake location/)).toBeVisible();
+  expect(screen.queryByText(VENUE.name)).toBeNull();
+});
+
+test('it checks every two minutes in the foreground, never in the background, and at once on return', async () => {
+  await startApp();
+  await pass(4.5 * MINUTE);
+  expect(requestsTo('POST /here')).toHaveLength(3);
+  location.getCurrentPositionAsync.mockClear();
+  await returnToApp(() => pass(5 * MINUTE));
+  expect(location.getCurrentPositionAsync).toHaveBeenCalledTimes(1);
+  expect(requestsTo('POST /here')).toHaveLength(4);
+});
+
+test('offline, the cached wall is read-only after a restart, and goes 20 minutes after the last check', async () => {
+  await startApp();
+  await pass(MINUTE);
+  killApp();
+  await startApp({ routes: OFFLINE });
+  expect(screen.getByText(VENUE.name)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
+  await pass(FADE_AFTER);
+  expect(screen.getByText("You're offline")).toBeVisible();
+  expect(await AsyncStorage.getItem('hena.wall')).toBeNull();
+});
+
+test('a cached wall that is too old is never shown', async () => {
+  await startApp();
+  await pass(MINUTE);
+  killApp();
+  await pass(FADE_AFTER);
+  await startApp({ routes: OFFLINE });
+  expect(screen.getByText("You're offline")).toBeVisible();
+});
+
+test('after the server closes the socket, the app connects, joins and fetches the wall again', async () => {
+  await startApp();
+  const socket = currentSocket();
+  const fetched = requestsTo('GET /venues/v1/wall').length;
+  socket.sent.length = 0;
+  socket.drop('io server disconnect');
+  await pass(1000);
+  expect(socket.sent).toEqual([['wall:join', { venue_id: VENUE.id }]]);
+  expect(requestsTo('GET /venues/v1/wall')).toHaveLength(fetched + 1);
+});
