@@ -13,6 +13,7 @@ import {
   LINE,
   oneInChat,
   openChatRow,
+  row,
   signIn,
   startChat,
   type,
@@ -42,6 +43,9 @@ test('a send whose reply is lost fails, and its retry neither doubles it nor fai
   await expect(bubble(page, 'Only once')).toContainText('Sending…');
   await expect(bubble(page, 'Only once')).toContainText('Not sent');
   await page.unroute(MESSAGES);
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: /^Inbox/ }).click();
+  await row(page, 'A message was not sent').click();
   await button(page, 'Not sent, tap to retry: Only once').click();
   await expect(bubble(page, 'Only once')).toContainText(/\d:\d\d [ap]m/);
   await expectTranscript(page, [LINE, ANSWER, 'Only once']);

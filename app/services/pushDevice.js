@@ -71,5 +71,5 @@ export const watchTaps = (onTap) =>
     notifee.onForegroundEvent(onEvent);
     notifee.onBackgroundEvent(onEvent);
     const initial = await notifee.getInitialNotification();
-    if (initial) onTap(initial.notification.data);
+    if (initial?.notification) onTap(initial.notification.data);
   });

@@ -1,4 +1,3 @@
-import { AppState } from 'react-native';
 import { CHAT_LIFE, OPENER_LIFE } from '../../rules/limits';
 import { connectRealtime } from '../services/realtime';
 import { clearAccountStores } from '../stores/accountStore';
@@ -62,10 +61,4 @@ export async function startConversations() {
   const stops = [connectRealtime('token'), watchConversations(), clearAccountStores];
   await pass();
   return () => stops.forEach((stop) => stop());
-}
-
-export function setAppState(state) {
-  AppState.currentState = state;
-  const { calls, results } = AppState.addEventListener.mock;
-  calls.forEach(([, listener], index) => results[index].value.remove.mock.calls.length === 0 && listener(state));
 }

@@ -4,7 +4,8 @@ import { alertRoute } from '../../navigation/conversationRoutes';
 import { navigationRef } from '../../navigation/navigationRef';
 import { Push } from '../../services/push';
 import { watchConversations } from '../../stores/conversations';
-import { notify } from '../../stores/notice';
+import { onConversationGone } from '../../stores/inbox';
+import { dismissNotice, notify, useNotice } from '../../stores/notice';
 
 const ICONS = { line: 'paper-plane', answer: 'chatbubbles', message: 'chatbubble', reminder: 'timer' };
 
@@ -22,15 +23,30 @@ function alreadyOnScreen({ kind, id, openerId }) {
   return shownId ? shownId === id || shownId === openerId : name === 'Inbox' && kind !== 'reminder';
 }
 
-function onAlert(alert) {
-  if (alert.tapped) return open(alert);
-  if (alreadyOnScreen(alert)) return;
-  notify(t(`inbox.alerts.${alert.kind}`), { icon: ICONS[alert.kind], onPress: () => open(alert) });
+/** A banner leaves early once the user has reached what it is about, or that is gone. Returns how to stop. */
+function watchAlerts() {
+  let banner = null;
+  function show(alert) {
+    notify(t(`inbox.alerts.${alert.kind}`), { icon: ICONS[alert.kind], onPress: () => open(alert) });
+    banner = { alert, notice: useNotice.getState().notice };
+  }
+  function dismissIf(isStale) {
+    if (banner && banner.notice === useNotice.getState().notice && isStale(banner.alert)) dismissNotice();
+  }
+  const stops = [
+    Push.onReceive((alert) => {
+      if (alert.tapped) open(alert);
+      else if (!alreadyOnScreen(alert)) show(alert);
+    }),
+    navigationRef.addListener('state', () => dismissIf(alreadyOnScreen)),
+    onConversationGone((id) => dismissIf((alert) => alert.id === id)),
+  ];
+  return () => stops.forEach((stop) => stop());
 }
 
 /** Mounted once while signed in: follows the server, shows banners, and opens what a tapped notification names. */
 export default function ConversationWatcher() {
-  useEffect(() => Push.onReceive(onAlert), []);
+  useEffect(() => watchAlerts(), []);
   useEffect(() => watchConversations(), []);
   return null;
 }

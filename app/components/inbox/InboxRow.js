@@ -38,6 +38,7 @@ export default function InboxRow({
   title = person.first_name,
   preview,
   note,
+  warning,
   unread,
   countdown,
   actions,
@@ -70,7 +71,11 @@ export default function InboxRow({
           {countdown && <Countdown {...countdown} />}
         </View>
         <View style={styles.bottom}>
-          <Words variant="small" tone={unread ? 'text' : 'faint'} numberOfLines={preview ? 1 : undefined}>
+          <Words
+            variant="small"
+            tone={warning ? 'danger' : unread ? 'text' : 'faint'}
+            numberOfLines={preview ? 1 : undefined}
+          >
             {preview ?? note}
           </Words>
           {unread > 0 && (

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CHAT_ENDING_SOON } from '../../constants/chat';
 import { chatRoute, lineRoute, sendLineRoute } from '../../navigation/conversationRoutes';
+import { useThreads } from '../../stores/chat';
 import { awaitsMyAnswer } from '../../utils/inboxChanges';
 import { isolate } from '../../utils/text';
 import InboxRow from './InboxRow';
@@ -41,11 +42,12 @@ export const LineRow = memo(function LineRow({ item: opener }) {
 
 export const ChatRow = memo(function ChatRow({ item: chat }) {
   const { t, open } = useRow(chatRoute(chat.id));
+  const unsent = useThreads((threads) => threads[chat.id]?.outbox.some(({ status }) => status === 'failed'));
   return (
     <InboxRow
       person={chat.person}
       ring={chat.together ? 'here' : undefined}
-      {...wordsOf(chat.last_message, t)}
+      {...(unsent ? { note: t('inbox.unsent'), warning: true } : wordsOf(chat.last_message, t))}
       unread={chat.unread}
       countdown={{ endsAt: chat.ends_at, urgentBelow: CHAT_ENDING_SOON }}
       actions={chatActions(chat)}

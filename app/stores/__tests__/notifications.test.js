@@ -1,14 +1,8 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { CHAT_LIFE, HOUR, MINUTE, OPENER_LIFE } from '../../../rules/limits';
 import { Push } from '../../services/push';
-import {
-  lineFromOmar,
-  pass,
-  serveChat,
-  serveInbox,
-  setAppState,
-  startConversations,
-} from '../../testing/conversations';
+import { lineFromOmar, pass, serveChat, serveInbox, startConversations } from '../../testing/conversations';
+import { setAppState } from '../../testing/phone';
 import { currentSocket } from '../../testing/socket';
 
 jest.useFakeTimers();
@@ -30,7 +24,6 @@ beforeAll(async () => {
   startedBy = heard.mock.calls[0];
 });
 beforeEach(async () => {
-  setAppState('active');
   serveInbox({});
   signOut = await startConversations();
   [heard, notifee.displayNotification, notifee.createTriggerNotification].forEach((mock) => mock.mockClear());
