@@ -1,5 +1,6 @@
 import { MINUTE } from '../rules/limits.js';
 import { CAFE, ELSEWHERE, expect, OUTSIDE, test } from './support/fixtures.js';
+import { launchHena } from './support/server.js';
 import { button, heading, onboard, postSaying, requestDemoLink } from './support/wall.js';
 
 test('check 3: with location denied, Here explains and offers settings, with no wall', async ({ visitor }) => {
@@ -93,6 +94,27 @@ test.describe('demo', () => {
     await button(second, 'Demo').click();
     await button(second, 'Outside every venue').click();
     await expect(heading(second, "You're not at a place yet")).toBeVisible();
+  });
+
+  test('a demo that is open to its network asks for its key once', async ({ phone }) => {
+    const server = await launchHena(['demo', '--memory', '--port', '0', '--host', '127.0.0.1']);
+    try {
+      const page = await phone();
+      await page.goto(server.url);
+      await page.getByLabel('Email', { exact: true }).fill('laila@example.com');
+      await button(page, 'Send the link').click();
+      await page.getByLabel('Demo key').fill('guess');
+      await button(page, 'Use this key').click();
+      await expect(page.getByRole('alert')).toContainText("That isn't this demo's key.");
+      await page.getByLabel('Demo key').fill(/Demo key:( \w+)/.exec(server.output.join('\n'))[1]);
+      await button(page, 'Use this key').click();
+      await button(page, 'Open the link').click();
+      await onboard(page, { name: 'Laila', year: 1995 });
+      await button(page, 'Visit a sample café').click();
+      await expect(page.getByTestId('prompt')).toBeVisible();
+    } finally {
+      await server.stop();
+    }
   });
 
   test('a new venue opens where the user really is, with sample people in it', async ({ visitor }) => {

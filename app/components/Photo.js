@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SERVER_URL } from '../services/serverUrl';
 
@@ -9,10 +9,13 @@ import { SERVER_URL } from '../services/serverUrl';
  */
 export default function Photo({ photo, thumb, label = '', onExpired, style, ...props }) {
   const failedId = useRef(null);
-  const path = thumb ? photo.thumb_url : photo.url;
+  const [loaded, setLoaded] = useState(null);
+  const cacheKey = thumb ? `${photo.id}.thumb` : photo.id;
+  // A browser would download the same picture again for every new link to it.
+  const path = loaded?.cacheKey === cacheKey ? loaded.path : photo[thumb ? 'thumb_url' : 'url'];
   return (
     <Image
-      source={{ uri: SERVER_URL + path, cacheKey: thumb ? `${photo.id}.thumb` : photo.id }}
+      source={{ uri: SERVER_URL + path, cacheKey }}
       placeholder={{ blurhash: photo.blurhash }}
       placeholderContentFit="cover"
       recyclingKey={photo.id}
@@ -21,8 +24,10 @@ export default function Photo({ photo, thumb, label = '', onExpired, style, ...p
       accessibilityLabel={label}
       onLoad={() => {
         failedId.current = null;
+        if (loaded?.path !== path) setLoaded({ cacheKey, path });
       }}
       onError={() => {
+        setLoaded(null);
         if (failedId.current === photo.id) return;
         failedId.current = photo.id;
         onExpired?.();

@@ -47,7 +47,7 @@ export default function SettingsView({ navigation }) {
       <FormScroll contentStyle={{ paddingBottom }}>
         <ProfileGroup user={user} />
         <Group title={t('settings.fixed')}>
-          <Field readOnly label={t('account.firstName')} value={user.first_name} />
+          <Field readOnly multiline grows label={t('account.firstName')} value={user.first_name} />
           <Field
             readOnly
             label={t('account.birthYear')}

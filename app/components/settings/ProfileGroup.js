@@ -59,6 +59,6 @@ export default function ProfileGroup({ user }) {
 }
 
 const styles = StyleSheet.create({
-  who: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
-  words: { flex: 1, alignItems: 'flex-start' },
+  who: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.lg },
+  words: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
 });

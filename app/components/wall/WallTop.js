@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   top: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   corner: { minHeight: TOUCH_TARGET + SPACE.xs, alignItems: 'flex-start' },
   venue: { gap: 6, paddingVertical: 14 },
-  name: { marginBottom: 2 },
+  name: { alignSelf: 'flex-start', marginBottom: 2 },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',
