@@ -78,12 +78,14 @@ test.describe('demo', () => {
       [first, 'Laila'],
       [second, 'Hana'],
     ]) {
+      await page.bringToFront();
       await page.goto('/');
       await requestDemoLink(page, `${name}@example.com`);
       await onboard(page, { name, year: 1995 });
       await button(page, 'Visit a sample café').click();
       await expect(page.getByText('Sample', { exact: true }).first()).toBeVisible();
     }
+    await first.bringToFront();
     await first.reload();
     await button(first, 'Demo').click();
     await button(first, '1 hour').click();
@@ -91,6 +93,7 @@ test.describe('demo', () => {
     await first.getByRole('tab', { name: 'Settings' }).click();
     await expect(first.getByLabel('First name')).toHaveValue('Laila');
 
+    await second.bringToFront();
     await button(second, 'Demo').click();
     await button(second, 'Outside every venue').click();
     await expect(heading(second, "You're not at a place yet")).toBeVisible();
