@@ -18,6 +18,7 @@ export const PROMPT_LIFE = 60 * MINUTE;
 export const PROMPTS_BEFORE_REPEAT = 10;
 export const POSTS_PER_PAGE = 30;
 export const POSTS_PER_HOUR = 20;
+export const COMMENTS_PER_POST = 500;
 export const ANONYMITY_CROWD = 3;
 export const REACTIONS = ['👍', '❤️', '😂', '😮'];
 

@@ -63,6 +63,7 @@ export const REFUSALS = {
   photo_unusable: [400, 'That photo is no longer available. Add it again.', 'الصورة دي مبقتش متاحة. ضيفها تاني.'],
   post_empty: [400, 'Write something or add a photo.', 'اكتب حاجة أو ضيف صورة.'],
   post_limit: [429, 'You can pin 20 posts an hour here. Try again later.', 'آخرك 20 بوست في الساعة هنا. جرّب بعدين.'],
+  comments_full: [409, 'This post has reached 500 comments.', 'البوست ده وصل 500 تعليق.'],
   reply_too_deep: [
     400,
     'Replies go under a comment, not under another reply.',

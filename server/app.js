@@ -1,0 +1,43 @@
+import multipart from '@fastify/multipart';
+import { accountRoutes } from './accounts/routes.js';
+import { admit } from './accounts/sessions.js';
+import { chatRoutes } from './chat/routes.js';
+import { addDemo } from './demo/index.js';
+import { matchRoutes } from './match/routes.js';
+import { peopleRoutes } from './people/routes.js';
+import { photoRoutes } from './photos/routes.js';
+import { MULTIPART_LIMITS } from './photos/upload.js';
+import { serveBundles } from './platform/bundles.js';
+import { createHttp } from './platform/http.js';
+import { mountRoutes, route } from './platform/routing.js';
+import { presenceRoutes } from './presence/routes.js';
+import { safetyRoutes } from './safety/routes.js';
+import { serveSockets } from './sockets.js';
+import { wallRoutes } from './wall/routes.js';
+
+export const ROUTES = [
+  route('GET /health', { access: 'open' }, () => ({ ok: true })),
+  ...accountRoutes,
+  ...photoRoutes,
+  ...presenceRoutes,
+  ...wallRoutes,
+  ...peopleRoutes,
+  ...chatRoutes,
+  ...matchRoutes,
+  ...safetyRoutes,
+];
+
+/** The HTTP and socket server, not yet listening. */
+export async function buildApp(hena) {
+  const http = createHttp(hena);
+  await http.register(multipart, { limits: MULTIPART_LIMITS });
+  const demoRoutes = hena.config.demo ? await addDemo(hena, http) : [];
+  mountRoutes(http, hena, [...ROUTES, ...demoRoutes], admit);
+  await http.register(serveBundles, hena.config);
+
+  hena.live.io.attach(http.server);
+  serveSockets(hena);
+  http.addHook('preClose', async () => void hena.live.io.engine.close());
+  http.addHook('onClose', hena.close);
+  return http;
+}

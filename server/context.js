@@ -1,0 +1,52 @@
+import { eraseAccounts } from './accounts/erasure.js';
+import { expireSessions } from './accounts/sessions.js';
+import { eraseChats, lapseOpeners } from './chat/ending.js';
+import { createPhotoLinks } from './photos/links.js';
+import { removeDiscardedPhotos } from './photos/photos.js';
+import { createClock } from './platform/clock.js';
+import { openDatabase } from './platform/database/index.js';
+import { openFiles } from './platform/files.js';
+import { createScheduler, sweep } from './platform/jobs.js';
+import { createKeyring } from './platform/keys.js';
+import { createLog } from './platform/log.js';
+import { createMailer } from './platform/mail.js';
+import { createRateLimits } from './platform/rateLimits.js';
+import { createRealtime } from './platform/realtime.js';
+import { loadSigner } from './platform/secrets.js';
+import { agePresences } from './presence/fading.js';
+import { loadVenues, reloadChangedVenues } from './presence/venues.js';
+import { eraseOverdueReports } from './safety/reports.js';
+import { rotateWatchedPrompts } from './wall/prompts.js';
+
+const JOBS = [
+  reloadChangedVenues,
+  agePresences,
+  eraseChats,
+  lapseOpeners,
+  rotateWatchedPrompts,
+  eraseOverdueReports,
+  removeDiscardedPhotos,
+  expireSessions,
+  sweep('sign_in_links', 'expires_at'),
+  sweep('likes', 'forget_at'),
+  eraseAccounts,
+];
+
+/** Opens `hena`, the services that every feature function takes as its first argument. No job runs until asked. */
+export async function openHena(config, { clock = createClock(), log = createLog(config) } = {}) {
+  const db = await openDatabase(config, log);
+  const hena = { config, clock, log, db, live: createRealtime(), mail: createMailer(config, log) };
+  hena.sign = await loadSigner(db);
+  hena.spend = createRateLimits(hena);
+  hena.keys = createKeyring({ ...hena, store: openFiles(config, 'keys') });
+  hena.photoStore = openFiles(config, 'photos');
+  hena.photoLinks = createPhotoLinks(hena);
+  hena.jobs = createScheduler(hena, [hena.keys.job, ...JOBS]);
+  hena.live.onAnnouncement('venues:changed', hena.jobs.runDue);
+  hena.close = async () => {
+    await hena.jobs.stop();
+    await db.close();
+  };
+  await loadVenues(hena);
+  return hena;
+}

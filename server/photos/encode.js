@@ -1,0 +1,41 @@
+import { encode as blurhashOf } from 'blurhash';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { PHOTO_MAX_SIDE } from '../../rules/limits.js';
+import { Refusal } from '../platform/refusal.js';
+
+const MAX_MEGAPIXELS = 52;
+const THUMB_SIDE = 560;
+
+// Uploads are untrusted, so only the four everyday decoders may run, each on one thread with nothing kept.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `VipsForeignLoad${format}Buffer`) });
+sharp.cache(false);
+sharp.concurrency(1);
+
+// Leaves half of Node's thread pool for key files.
+const twoAtATime = pLimit(2);
+
+const fit = (side) => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
+const unreadable = () => Promise.reject(new Refusal('photo_unreadable'));
+
+async function encode(bytes) {
+  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(unreadable);
+  if (width * height > MAX_MEGAPIXELS * 1e6) throw new Refusal('photo_too_many_pixels', {}, { max: MAX_MEGAPIXELS });
+
+  const full = await sharp(bytes, { failOn: 'error' })
+    .autoOrient()
+    .resize(fit(PHOTO_MAX_SIDE))
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 80 })
+    .toBuffer({ resolveWithObject: true })
+    .catch(unreadable);
+  const thumb = await sharp(full.data).resize(fit(THUMB_SIDE)).jpeg({ quality: 70 }).toBuffer();
+  const tiny = await sharp(thumb).resize(16, 16, { fit: 'fill' }).toColourspace('srgb').ensureAlpha().raw().toBuffer();
+
+  const blurhash = blurhashOf(new Uint8ClampedArray(tiny), 16, 16, 4, 3);
+  return { full: full.data, thumb, blurhash, width: full.info.width, height: full.info.height };
+}
+
+/** An upright JPEG with no metadata, its small variant and its blurhash. */
+export const encodePhoto = (bytes) => twoAtATime(encode, bytes);

@@ -1,0 +1,47 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { statement, statementName } from './statement.js';
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+class NamingClient extends pg.Client {
+  query(text, values) {
+    return super.query({ name: statementName(text), text, values });
+  }
+}
+
+function connect(url, log, settings) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    Client: NamingClient,
+    types,
+    connectionTimeoutMillis: 3000,
+    ...settings,
+  });
+  // A lost connection is reported to the query that was using it; unheard, the same error would end the process.
+  pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+const takeLocks = statement((q, $) =>
+  q
+    .selectFrom(sql`unnest(cast(${$.keys} as text[]))`.as('key'))
+    .select(sql`pg_advisory_xact_lock(hashtextextended(key, 0))`.as('held')),
+);
+
+export function openPostgres(url, log) {
+  const query = connect(url, log, { max: 16 });
+  const relaxed = connect(url, log, { max: 4, options: '-c synchronous_commit=off' });
+  return {
+    kind: 'postgres',
+    query,
+    // Always in one order, so that two transactions cannot wait for each other.
+    lock: (tx, keys) => tx.run(takeLocks, { keys: keys.toSorted() }),
+    executeRelaxed: (compiled) => relaxed.executeQuery(compiled),
+    // Autovacuum reclaims deleted rows in its own time, and no command clears them from the write-ahead log.
+    scrub: () => {},
+    close: () => Promise.all([query.destroy(), relaxed.destroy()]),
+  };
+}
