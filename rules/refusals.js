@@ -4,6 +4,7 @@ export const REFUSALS = {
   invalid_field: [400, '“{field}” is missing or not valid.', '«{field}» ناقص أو مش مظبوط.'],
   text_empty: [400, 'Write something first.', 'اكتب حاجة الأول.'],
   text_too_long: [400, 'That is too long. The limit is {max} characters.', 'الكلام طويل. أقصى عدد حروف {max}.'],
+  file_unusable: [400, '{cause}', '{cause}'],
   too_large: [413, 'That request is too large.', 'الطلب ده حجمه كبير زيادة.'],
   too_often: [429, 'That is too many in a short time. Try again soon.', 'كده كتير في وقت قصير. جرّب كمان شوية.'],
   not_found: [404, 'That is not here any more.', 'الحاجة دي مش موجودة خلاص.'],

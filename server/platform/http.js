@@ -24,6 +24,8 @@ export function createHttp({ clock, log }) {
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
 
+  http.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (request, bytes, done) => done(null, bytes));
+
   http.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     reply.header('x-server-time', iso(clock.now()));
