@@ -6,8 +6,8 @@ import { fileURLToPath } from 'node:url';
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 
 /** Starts `hena` with these arguments as its own process, and resolves once it has printed its address. */
-export async function launchHena(args, env = {}) {
-  const child = spawn(process.execPath, [CLI, ...args], {
+export async function launchHena(args, env = {}, cli = CLI) {
+  const child = spawn(process.execPath, [cli, ...args], {
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
