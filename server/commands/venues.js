@@ -1,0 +1,52 @@
+import { readFile } from 'node:fs/promises';
+import { readConfig } from '../config.js';
+import { openHena } from '../context.js';
+import { importVenues } from '../moderation/venues/importing.js';
+import { NEIGHBOUR_M } from '../moderation/venues/neighbours.js';
+import { Refusal } from '../platform/refusal.js';
+import { SetupError } from '../platform/setupError.js';
+
+const PROGRESS_EVERY = 10_000;
+
+function progressPrinter() {
+  const printed = {};
+  return (stage, done, total) => {
+    if (done < (printed[stage] ?? 0) + PROGRESS_EVERY) return;
+    printed[stage] = done - (done % PROGRESS_EVERY);
+    console.error(`${stage}: ${Math.round((100 * done) / total)}%`);
+  };
+}
+
+function printResult({ added, existing, problems, neighbours }, preview) {
+  for (const { line, cause } of problems) console.log(`Line ${line} is left out. ${cause}`);
+  for (const { line, name, other } of neighbours) {
+    console.log(`Line ${line}: “${name}” is within ${NEIGHBOUR_M} m of “${other}”.`);
+  }
+  console.log(
+    `${added} ${preview ? 'would be added' : 'added'}, ${existing} already there, ${problems.length} left out, ` +
+      `${neighbours.length} close to another venue.`,
+  );
+}
+
+async function importFile(file, options) {
+  const bytes = await readFile(file).catch(({ code }) => {
+    throw new SetupError(`Cannot read ${file} (${code}).`);
+  });
+  const hena = await openHena(readConfig('task', options));
+  try {
+    const { preview } = options;
+    printResult(await importVenues(hena, bytes, { preview, onProgress: progressPrinter() }), preview);
+  } catch (error) {
+    throw error instanceof Refusal ? new SetupError(error.describe('en').message) : error;
+  } finally {
+    await hena.close();
+  }
+}
+
+export function addVenueCommands(program, withData) {
+  const venues = program.command('venues').description('manage the venues');
+  withData(venues.command('import <file>'))
+    .description('add the venues of a CSV file with the columns name, lat, lng and, if wanted, radius')
+    .option('--preview', 'only tell what would be added')
+    .action(importFile);
+}

@@ -1,0 +1,50 @@
+import { VENUE_RADIUS_M } from '../../../rules/limits.js';
+import { Refusal } from '../../platform/refusal.js';
+import { FLAG, ID, oneOf, optional, route, TEXT } from '../../platform/routing.js';
+import { importVenues } from './importing.js';
+import { SHEET_MAX_BYTES } from './sheet.js';
+import { createVenue, editVenue, listVenues, presentVenue } from './venues.js';
+
+const LISTED = 200;
+const SAMPLED = 10;
+
+const access = 'moderator';
+const SHORT_TEXT = { ...TEXT, maxLength: 200 };
+const RADIUS = { type: 'integer', minimum: VENUE_RADIUS_M.min, maximum: VENUE_RADIUS_M.max };
+const FORM = { name: TEXT, coordinates: SHORT_TEXT, radius_m: RADIUS, active: FLAG };
+
+async function importFile(hena, { viewer, query, body = Buffer.alloc(0) }) {
+  if (!Buffer.isBuffer(body)) throw new Refusal('file_unusable', {}, { cause: 'Send the file as text/csv.' });
+  const options = { preview: query.preview === 'true', moderatorId: viewer.id };
+  const { added, existing, problems, neighbours, venues } = await importVenues(hena, body, options);
+  return {
+    added,
+    existing,
+    problem_count: problems.length,
+    problems: problems.slice(0, LISTED),
+    neighbour_count: neighbours.length,
+    neighbours: neighbours.slice(0, LISTED),
+    sample: venues.slice(0, SAMPLED).map(presentVenue),
+  };
+}
+
+export const venueRoutes = [
+  route(
+    'GET /mod/venues',
+    { access, query: { search: optional(SHORT_TEXT), after: optional({ ...TEXT, pattern: `^$|${ID.pattern}` }) } },
+    (hena, { query }) => listVenues(hena, query),
+  ),
+  route(
+    'POST /mod/venues',
+    { access, body: { ...FORM, radius_m: optional(RADIUS), active: optional(FLAG) } },
+    (hena, { viewer, body }) => createVenue(hena, viewer, body),
+  ),
+  route('PUT /mod/venues/:id', { access, body: FORM }, (hena, { viewer, params, body }) =>
+    editVenue(hena, viewer, params.id, body),
+  ),
+  route(
+    'POST /mod/venues/import',
+    { access, query: { preview: oneOf('true', 'false') }, bodyLimit: SHEET_MAX_BYTES },
+    importFile,
+  ),
+];
