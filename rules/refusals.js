@@ -71,6 +71,7 @@ export const REFUSALS = {
     'الرد بيبقى على تعليق، مش على رد تاني.',
   ],
 
+  report_closed: [409, 'Another moderator has already decided this report.', 'مشرف تاني خلّص البلاغ ده.'],
   own_target: [400, 'You cannot do that to yourself.', 'مينفعش تعمل ده مع نفسك.'],
   person_unavailable: [404, 'This person is not around any more.', 'الشخص ده مبقاش موجود.'],
   first_message_rule: [
