@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { readConfig } from '../../config.js';
+import { openHena } from '../../context.js';
+import { photoFiles } from '../../photos/photos.js';
+import { MIGRATIONS } from '../../platform/migrations/index.js';
+import { startServer } from '../../start.js';
+import { createClient } from '../../testing/client.js';
+import { createPostgresDatabase, POSTGRES_URL } from '../../testing/databases.js';
+import { createWorld } from '../../testing/world.js';
+import { backUp } from '../backup.js';
+import { manifestPath, tablePath } from '../layout.js';
+import { restore } from '../restore.js';
+
+const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
+const KINDS = POSTGRES_URL ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
+
+/** Unused storage, opened, with a `dir` to keep a backup in. */
+async function emptyStorage(t, kind) {
+  const root = await mkdtemp(join(tmpdir(), 'hena-'));
+  const database = kind === 'PostgreSQL' ? await createPostgresDatabase() : null;
+  const config = readConfig(
+    'demo',
+    { data: join(root, 'data'), port: 0, empty: true },
+    { DATABASE_URL: database?.url },
+  );
+  const hena = await openHena(config);
+  t.after(async () => {
+    await hena.close();
+    await database?.drop();
+    await rm(root, { recursive: true });
+  });
+  return { hena, config, dir: join(root, 'backup') };
+}
+
+const run = ({ dataDir, databaseUrl }, ...words) =>
+  promisify(execFile)(process.execPath, [CLI, ...words, '--data', dataDir], {
+    env: { PATH: process.env.PATH, DATABASE_URL: databaseUrl },
+  });
+
+async function busyWorld(t) {
+  const world = await createWorld(t);
+  const [mona, sara] = await world.visitors('Mona', 'Sara');
+  const photo = await mona.photo();
+  const post = await mona.pin('قهوة "مظبوط"\nيا جماعة\u2028هنا', { photo_id: photo.id });
+  await mona.comment(post, 'Thanks', { parent_id: (await sara.comment(post, 'Nice')).id });
+  return { world, mona, photo, chat: await mona.chatWith(sara) };
+}
+
+async function editManifest(dir, edit) {
+  const manifest = JSON.parse(await readFile(manifestPath(dir)));
+  await writeFile(manifestPath(dir), JSON.stringify({ ...manifest, ...edit(manifest) }));
+}
+
+const rowsOf = ({ db }, table) => db.query.selectFrom(table).selectAll().orderBy('id').execute();
+
+for (const kind of KINDS) {
+  test(`a running server's backup restores into ${kind}, without chats or presence`, async (t) => {
+    const { world, mona, photo, chat } = await busyWorld(t);
+    const { hena, config, dir } = await emptyStorage(t, kind);
+    assert.match((await run(world.hena.config, 'backup', dir)).stdout, /2 photo files/);
+    assert.deepEqual((await readdir(dir)).sort(), ['manifest.json', 'photos', 'tables']);
+    await run(config, 'restore', dir);
+
+    for (const table of ['users', 'venues', 'posts', 'comments', 'prompt_templates']) {
+      assert.deepEqual(new Set(await rowsOf(hena, table)), new Set(await rowsOf(world.hena, table)));
+    }
+    for (const name of photoFiles(photo.id)) {
+      assert.deepEqual(await hena.photoStore.get(name), await world.hena.photoStore.get(name));
+    }
+    const server = await startServer(config, { clock: world.clock });
+    try {
+      const back = createClient(server.url, mona.token, { connection: 'close' });
+      assert.equal(server.hena.sign('email', 'a'), world.hena.sign('email', 'a'));
+      await back.refused('404 chat_gone', 'GET', `/chats/${chat.id}/messages`);
+      await back.refused('403 not_present', 'GET', `/venues/${world.cafe.id}/wall`);
+      await back.post('/here', { lat: world.cafe.lat, lng: world.cafe.lng, accuracy: 10 });
+      assert.match(JSON.stringify(await back.get(`/venues/${world.cafe.id}/wall`)), /مظبوط/);
+    } finally {
+      await server.http.close();
+    }
+    await assert.rejects(restore(hena, dir), /not empty/);
+    await assert.rejects(backUp(world.hena, dir), /not empty/);
+  });
+
+  test(`a damaged or newer backup leaves ${kind} empty, and an older one is migrated`, async (t) => {
+    const { world, photo } = await busyWorld(t);
+    const { hena, dir } = await emptyStorage(t, kind);
+    await assert.rejects(restore(hena, dir), /not a finished backup/);
+    await backUp(world.hena, dir);
+    const posts = await readFile(tablePath(dir, 'posts'), 'utf8');
+    const damages = [
+      ['', /posts has 0 rows of 1/],
+      [posts.slice(0, 20), /cannot be read/],
+      [posts.replace(world.cafe.id, 'nowhere'), /foreign key/i],
+    ];
+    for (const [text, message] of damages) {
+      await writeFile(tablePath(dir, 'posts'), text);
+      await assert.rejects(restore(hena, dir), message);
+      assert.deepEqual(await rowsOf(hena, 'users'), []);
+      assert.equal(await hena.photoStore.get(photoFiles(photo.id)[0]), null);
+    }
+    await writeFile(tablePath(dir, 'posts'), posts);
+    await editManifest(dir, () => ({ migrations: MIGRATIONS.length + 1 }));
+    await assert.rejects(restore(hena, dir), /newer release/);
+
+    await editManifest(dir, ({ rows }) => ({ migrations: 1, rows: { venues: rows.venues } }));
+    await restore(hena, dir);
+    assert.equal((await rowsOf(hena, 'venues')).length, 1);
+    assert.ok((await rowsOf(hena, 'prompt_templates')).length > 0);
+  });
+
+  test(`a ${kind} database from a newer release is refused`, async (t) => {
+    const { hena, config } = await emptyStorage(t, kind);
+    await hena.db.query
+      .insertInto('migrations')
+      .values({ number: MIGRATIONS.length + 1 })
+      .execute();
+    await assert.rejects(openHena(config), /newer release/);
+  });
+}
+
+test('a data folder without a database is not backed up', async (t) => {
+  const { dir } = await emptyStorage(t, 'SQLite');
+  await assert.rejects(run({ dataDir: join(dir, 'mistyped') }, 'backup', dir), /There is no database/);
+});
