@@ -1,5 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { addBackupCommands } from './commands/backup.js';
+import { addModerationCommands } from './commands/moderation.js';
 import { demo, serve } from './commands/run.js';
 import { SetupError } from './platform/setupError.js';
 
@@ -19,6 +21,9 @@ listening(hena.command('serve'))
   .description('run in production')
   .option('--host <address>', 'address to listen on')
   .action(serve);
+
+addModerationCommands(hena, withData);
+addBackupCommands(hena, withData);
 
 await hena.parseAsync().catch((error) => {
   console.error(error instanceof SetupError ? error.message : error);

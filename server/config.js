@@ -1,27 +1,45 @@
 import { randomBytes } from 'node:crypto';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { SetupError } from './platform/setupError.js';
+import { REQUEST_TIMEOUT, SECOND } from '../rules/limits.js';
+import { listOf, readSettings } from './platform/environment.js';
+
+// The app must hear our refusal before it gives up by itself.
+const PATIENCE = REQUEST_TIMEOUT - 5 * SECOND;
+
+function requiredSettings(mode, env) {
+  if (mode !== 'serve') return [];
+  // Instances that share events but not their records and chat keys would each see half of a chat.
+  return ['PUBLIC_URL', 'SMTP_URL', ...(env.REDIS_URL?.trim() ? ['DATABASE_URL', 'S3_URL'] : [])];
+}
 
 /** Settings from the command line's `options` and the environment. `mode` is 'demo', 'serve' or 'task'. */
 export function readConfig(mode, options = {}, env = process.env) {
-  if (mode === 'serve' && !(env.PUBLIC_URL && env.SMTP_URL))
-    throw new SetupError('hena serve needs PUBLIC_URL and SMTP_URL.');
+  const settings = readSettings({ ...env, '--port': options.port }, requiredSettings(mode, env));
+  const publicUrl = settings.PUBLIC_URL && new URL(settings.PUBLIC_URL);
   return {
     demo: mode === 'demo',
     memory: Boolean(options.memory),
     empty: Boolean(options.empty),
     demoKey: mode === 'demo' && options.host ? randomBytes(8).toString('hex') : null,
-    port: Number(options.port ?? 3000),
+    port: Number(settings['--port'] ?? 3000),
     host: options.host === true ? '0.0.0.0' : (options.host ?? '127.0.0.1'),
     dataDir: resolve(options.data ?? (mode === 'demo' ? 'data/demo' : 'data')),
-    bundleDir: resolve(env.BUNDLE_DIR ?? fileURLToPath(new URL('../dist', import.meta.url))),
-    databaseUrl: env.DATABASE_URL,
-    publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
-    smtpUrl: env.SMTP_URL,
-    mailFrom: env.MAIL_FROM ?? 'Hena <hena@localhost>',
-    contactEmail: env.CONTACT_EMAIL ?? null,
-    rateLimitFactor: Number(env.RATE_LIMIT_FACTOR ?? 1),
-    logLevel: env.LOG_LEVEL ?? 'info',
+    bundleDir: resolve(env.BUNDLE_DIR || fileURLToPath(new URL('../dist', import.meta.url))),
+    databaseUrl: settings.DATABASE_URL,
+    queryTimeout: mode === 'task' ? null : PATIENCE,
+    redisUrl: options.memory ? undefined : settings.REDIS_URL,
+    s3Url: settings.S3_URL,
+    publicUrl: publicUrl?.origin,
+    trustProxy: listOf(settings.TRUST_PROXY) ?? false,
+    metricsPort: settings.METRICS_PORT && Number(settings.METRICS_PORT),
+    smtpUrl: settings.SMTP_URL,
+    smtpTimeout: PATIENCE,
+    mailFrom: settings.MAIL_FROM ?? `Hena <hena@${publicUrl?.hostname ?? 'localhost'}>`,
+    contactEmail: settings.CONTACT_EMAIL ?? null,
+    appleTeamId: settings.APPLE_TEAM_ID,
+    androidCertificates: listOf(settings.ANDROID_CERT_SHA256?.toUpperCase()),
+    rateLimitFactor: Number(settings.RATE_LIMIT_FACTOR ?? 1),
+    logLevel: settings.LOG_LEVEL ?? 'info',
   };
 }

@@ -2,7 +2,7 @@ import { admit } from './accounts/sessions.js';
 import { iso } from './platform/clock.js';
 import { asRefusal } from './platform/errors.js';
 import { sessionRoom, userRoom } from './platform/realtime.js';
-import { languageOf } from './platform/refusal.js';
+import { languageOf, Refusal } from './platform/refusal.js';
 import { joinWall } from './wall/joining.js';
 
 const asText = (value) => (typeof value === 'string' ? value : undefined);
@@ -18,6 +18,11 @@ export function serveSockets(hena) {
     return { ...(await admit(hena, authorization, 'member')), language: data.language };
   }
 
+  io.engine.use((request, response, next) => {
+    response.setHeader('x-server-time', iso(hena.clock.now()));
+    next();
+  });
+
   io.use(async (socket, next) => {
     socket.data.language = languageOf(
       asText(socket.handshake.auth.language) ?? socket.handshake.headers['accept-language'],
@@ -25,6 +30,7 @@ export function serveSockets(hena) {
     try {
       socket.data.viewer = await identify(socket);
       await hena.spend('joins', socket.data.viewer.id);
+      if (!hena.live.isLinked()) throw new Refusal('unavailable');
       next();
     } catch (error) {
       const refusal = refusalFor(error, socket);

@@ -1,3 +1,4 @@
+import { isOutage } from './outage.js';
 import { Refusal } from './refusal.js';
 
 function invalidField({ params, instancePath }) {
@@ -12,5 +13,5 @@ export function asRefusal(error, log) {
   if (error.statusCode === 413) return new Refusal('too_large');
   if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal('invalid_input');
   log.error({ err: error }, 'request failed');
-  return new Refusal('server_fault');
+  return new Refusal(isOutage(error) ? 'unavailable' : 'server_fault');
 }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
-import { open, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { access, constants, open, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 const nullIfMissing = (error) => (error.code === 'ENOENT' ? null : Promise.reject(error));
@@ -31,6 +31,7 @@ function folderStore(folder, { shred }) {
       }
       await syncFolder();
     },
+    check: () => access(folder, constants.W_OK),
   };
 }
 
@@ -40,11 +41,23 @@ function memoryStore() {
     put: async (name, bytes) => void files.set(name, bytes),
     get: async (name) => files.get(name) ?? null,
     remove: async (names) => names.forEach((name) => files.delete(name)),
+    check: async () => {},
   };
 }
 
-/** A named store of bytes, 'photos' or 'keys': `put(name, bytes)`, `get(name)` (null if missing), `remove(names)`. */
+// The S3 client is slow to load, so only those who use it wait for it.
+function lazyBucketStore(s3Url, folder) {
+  const opening = import('./bucket.js').then(({ bucketStore }) => bucketStore(s3Url, folder));
+  const forward = (method) => [method, async (...args) => (await opening)[method](...args)];
+  return Object.fromEntries(['put', 'get', 'remove', 'check'].map(forward));
+}
+
+/**
+ * A named store of bytes, 'photos' or 'keys': `put(name, bytes)`, `get(name)` (null if missing), `remove(names)`, and
+ * `check()`, which rejects while the store is out of reach.
+ */
 export function openFiles(config, store) {
   if (config.memory) return memoryStore();
+  if (config.s3Url) return lazyBucketStore(config.s3Url, store);
   return folderStore(join(config.dataDir, store), { shred: store === 'keys' });
 }

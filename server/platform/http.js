@@ -1,11 +1,49 @@
+import { STATUS_CODES } from 'node:http';
 import Fastify from 'fastify';
+import { MINUTE, SECOND } from '../../rules/limits.js';
 import { iso } from './clock.js';
 import { asRefusal } from './errors.js';
 import { languageOf, Refusal } from './refusal.js';
 
 const BODY_LIMIT = 128 * 1024;
+// Long enough for a photo on a slow connection.
+const TIME_TO_SEND_REQUEST = 2 * MINUTE;
+const TIME_TO_FINISH_AT_SHUTDOWN = 10 * SECOND;
+const UNREADABLE_STATUSES = { ERR_HTTP_REQUEST_TIMEOUT: 408, HPE_HEADER_OVERFLOW: 431 };
 
-export function createHttp({ clock, log }) {
+/** At shutdown, requests under way may finish, and each connection is closed as it falls idle. */
+function drainOnClose(http) {
+  http.addHook('preClose', async () => {
+    const { server } = http;
+    const idle = setInterval(() => server.closeIdleConnections(), 50).unref();
+    const overdue = setTimeout(() => server.closeAllConnections(), TIME_TO_FINISH_AT_SHUTDOWN).unref();
+    server.once('close', () => [idle, overdue].forEach(clearTimeout));
+  });
+}
+
+export function createHttp({ config, clock, log }) {
+  const commonHeaders = () => ({
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+    'x-server-time': iso(clock.now()),
+  });
+
+  // Node could not read the request, so there is no reply object to answer through.
+  function refuseUnreadable(error, socket) {
+    if (socket.writable) {
+      const status = UNREADABLE_STATUSES[error.code] ?? 400;
+      const body = JSON.stringify(new Refusal('invalid_input').describe('en'));
+      const headers = Object.entries({
+        ...commonHeaders(),
+        connection: 'close',
+        'content-type': 'application/json',
+        'content-length': Buffer.byteLength(body),
+      }).map(([name, value]) => `${name}: ${value}`);
+      socket.write([`HTTP/1.1 ${status} ${STATUS_CODES[status]}`, ...headers, '', body].join('\r\n'));
+    }
+    socket.destroy();
+  }
+
   function refuse(error, request, reply) {
     const refusal = asRefusal(error, log);
     return reply.code(refusal.status).send(refusal.describe(languageOf(request.headers['accept-language'])));
@@ -15,8 +53,14 @@ export function createHttp({ clock, log }) {
     bodyLimit: BODY_LIMIT,
     // Coercion would turn a missing coordinate, sent as null, into 0.
     ajv: { customOptions: { coerceTypes: false, removeAdditional: false, allowUnionTypes: true } },
-    frameworkErrors: refuse,
+    trustProxy: config.trustProxy,
+    requestTimeout: TIME_TO_SEND_REQUEST,
+    // Storage stays open until the last connection has gone, so a late request can still be served.
+    return503OnClosing: false,
+    frameworkErrors: (error, request, reply) => refuse(error, request, reply.headers(commonHeaders())),
+    clientErrorHandler: refuseUnreadable,
   });
+  drainOnClose(http);
 
   // Many clients label a request as JSON even when it has no body.
   const parseJson = http.getDefaultJsonParser('error', 'error');
@@ -27,8 +71,7 @@ export function createHttp({ clock, log }) {
   http.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (request, bytes, done) => done(null, bytes));
 
   http.addHook('onRequest', (request, reply, done) => {
-    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-    reply.header('x-server-time', iso(clock.now()));
+    reply.headers(commonHeaders());
     done();
   });
   http.setErrorHandler(refuse);

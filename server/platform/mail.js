@@ -3,10 +3,30 @@ import { Refusal } from './refusal.js';
 
 const OUTBOX_SIZE = 2000;
 
+function smtpTransport({ smtpUrl: url, smtpTimeout: timeout }) {
+  const transport = nodemailer.createTransport({
+    url,
+    dnsTimeout: timeout,
+    connectionTimeout: timeout,
+    greetingTimeout: timeout,
+    socketTimeout: timeout,
+  });
+  // Those limits are per step, and close the connection. This one is for the whole exchange.
+  const sendMail = (letter) =>
+    new Promise((resolve, reject) => {
+      const timer = setTimeout(reject, timeout, Object.assign(new Error('too slow'), { code: 'ETIMEDOUT' }));
+      transport
+        .sendMail(letter)
+        .then(resolve, reject)
+        .finally(() => clearTimeout(timer));
+    });
+  return { sendMail };
+}
+
 /** `send({ to, subject, text, link })` over SMTP or, in the demo, into `outbox`, newest first. */
 export function createMailer(config, log) {
   const outbox = [];
-  const transport = nodemailer.createTransport(config.demo ? { jsonTransport: true } : config.smtpUrl);
+  const transport = config.demo ? nodemailer.createTransport({ jsonTransport: true }) : smtpTransport(config);
 
   async function send({ to, subject, text, link }) {
     try {

@@ -1,4 +1,4 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterRedis } from 'rate-limiter-flexible';
 import { HOUR, MINUTE, SECOND } from '../../rules/limits.js';
 import { iso } from './clock.js';
 import { Refusal } from './refusal.js';
@@ -18,13 +18,25 @@ export const RATE_LIMITS = {
   reports: [30, HOUR],
 };
 
+function createLimiter(name, factor, redis) {
+  const [count, window] = RATE_LIMITS[name];
+  const limit = { points: Math.ceil(count * factor), duration: window / SECOND };
+  const inProcess = new RateLimiterMemory(limit);
+  // A trip to Redis on every request would cost more than that limit saves.
+  if (!redis || name === 'requests') return inProcess;
+  return new RateLimiterRedis({
+    ...limit,
+    storeClient: redis.client,
+    keyPrefix: `hena:${name}`,
+    insuranceLimiter: inProcess,
+    rejectIfRedisNotReady: true,
+  });
+}
+
 /** Returns `spend(name, who)`, which rejects with 429 past the limit. */
-export function createRateLimits({ config, clock }) {
+export function createRateLimits({ config, clock, redis }) {
   const limiters = Object.fromEntries(
-    Object.entries(RATE_LIMITS).map(([name, [count, window]]) => [
-      name,
-      new RateLimiterMemory({ points: Math.ceil(count * config.rateLimitFactor), duration: window / SECOND }),
-    ]),
+    Object.keys(RATE_LIMITS).map((name) => [name, createLimiter(name, config.rateLimitFactor, redis)]),
   );
 
   return async function spend(name, who) {

@@ -61,12 +61,15 @@ function openEngine({ databaseUrl, memory, dataDir }, log) {
 }
 
 export async function openDatabase(config, log) {
-  const db = new Database(openEngine(config, log));
+  const engine = openEngine(config, log);
+  const db = new Database(engine);
   try {
     await migrate(db);
   } catch (error) {
     await db.close();
     throw error;
   }
+  // Only now, because a migration may rightly take long.
+  engine.limitQueries?.(config.queryTimeout);
   return db;
 }

@@ -5,16 +5,20 @@ import { statement, statementName } from './statement.js';
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-class NamingClient extends pg.Client {
-  query(text, values) {
-    return super.query({ name: statementName(text), text, values });
-  }
-}
+const clientWithin = (limits) =>
+  class extends pg.Client {
+    query(text, values) {
+      const result = super.query({ name: statementName(text), text, values });
+      if (!limits.queryTimeout) return result;
+      // pg's own timeout would put the connection back in the pool, perhaps in the middle of a transaction.
+      const timer = setTimeout(() => this.connection.stream.destroy(), limits.queryTimeout);
+      return result.finally(() => clearTimeout(timer));
+    }
+  };
 
 function connect(url, log, settings) {
   const pool = new pg.Pool({
     connectionString: url,
-    Client: NamingClient,
     types,
     connectionTimeoutMillis: 3000,
     ...settings,
@@ -32,11 +36,14 @@ const takeLocks = statement((q, $) =>
 );
 
 export function openPostgres(url, log) {
-  const query = connect(url, log, { max: 16 });
-  const relaxed = connect(url, log, { max: 4, options: '-c synchronous_commit=off' });
+  const limits = {};
+  const Client = clientWithin(limits);
+  const query = connect(url, log, { Client, max: 16 });
+  const relaxed = connect(url, log, { Client, max: 4, options: '-c synchronous_commit=off' });
   return {
     kind: 'postgres',
     query,
+    limitQueries: (queryTimeout) => Object.assign(limits, { queryTimeout }),
     // Always in one order, so that two transactions cannot wait for each other.
     lock: (tx, keys) => tx.run(takeLocks, { keys: keys.toSorted() }),
     executeRelaxed: (compiled) => relaxed.executeQuery(compiled),
