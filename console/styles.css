@@ -161,3 +161,7 @@ td {
   border-bottom: 1px solid var(--hairline);
   text-align: start;
 }
+.scrolling {
+  max-height: 220px;
+  overflow-y: auto;
+}

@@ -10,6 +10,7 @@ export const when = (time) => CAIRO_TIME.format(new Date(time));
 export const counted = (count, noun) => `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
 export function duration(ms) {
+  if (ms < MINUTE) return 'under a minute';
   if (ms >= 2 * DAY) return counted(Math.floor(ms / DAY), 'day');
   return ms >= HOUR ? counted(Math.floor(ms / HOUR), 'hour') : counted(Math.floor(ms / MINUTE), 'minute');
 }

@@ -26,10 +26,9 @@ const LABELS = {
 };
 
 const labelOf = (decision, type) => (decision === 'remove' && type === 'user' ? 'Remove both' : LABELS[decision]);
-const nameOf = (author) =>
-  author ? `${author.first_name ?? 'Anonymous'} · ${STATUSES[author.status]}` : 'Erased account';
 
 function Side({ target, side, deciding }) {
+  const { author } = side;
   const mine = deciding.variables?.id === side.report_id;
   function choose(decision) {
     const question = `${labelOf(decision, target.type)}? This closes the reports and erases their copy.`;
@@ -38,7 +37,8 @@ function Side({ target, side, deciding }) {
   return (
     <div className="stack">
       <p>
-        By <bdi>{nameOf(side.author)}</bdi>
+        By <bdi>{author ? (author.first_name ?? 'Anonymous') : 'an erased account'}</bdi>
+        {author && ` · ${STATUSES[author.status]}`}
       </p>
       {side.copies.map((copy, index) => (
         <Evidence key={index} copy={copy} />

@@ -10,7 +10,7 @@ const Lines = ({ title, total, lines }) =>
       <h3>
         {title} ({total.toLocaleString('en')})
       </h3>
-      <ul>
+      <ul className="scrolling" tabIndex={0}>
         {lines.map((line, index) => (
           <li key={index}>{line}</li>
         ))}
