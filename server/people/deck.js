@@ -37,13 +37,13 @@ const cards = (q, $) =>
       follows(THEM, $.viewerId).as('follows_you'),
       likeBetween($.viewerId, THEM, $.now).as('my_like'),
     ])
-    .limit(CARDS);
+    .limit(sql.lit(CARDS));
 
 const findFaces = statement((q, $) =>
   nearestFirst(q, $)
     .select(AUTHOR_COLUMNS)
     .select(reportedBy($.viewerId, 'users.id').as('person_reported'))
-    .limit(FACES),
+    .limit(sql.lit(FACES)),
 );
 const countPeople = statement((q, $) =>
   deck(q, $).select([
@@ -57,19 +57,16 @@ const findUndecidedCards = statement((q, $) =>
     .where(isPresent('presences', $.now))
     .where(likeBetween($.viewerId, THEM, $.now), 'is', null),
 );
-const findCardPosts = statement((q, $) =>
+// One range of the wall's index. Asking for each person's newest with `id in (… limit 3)` costs SQLite three times
+// as much, and makes PostgreSQL read every post of every wall.
+const findNamedPosts = statement((q, $) =>
   q
-    .selectFrom('presences')
-    .innerJoin('posts', (join) =>
-      join.on(sql`posts.id in (select recent.id from posts recent
-        where recent.author_id = presences.user_id and recent.venue_id = presences.venue_id
-          and recent.created_at > ${$.since} and recent.anonymous = 0 and recent.state = 'shown'
-        order by recent.created_at desc limit ${sql.lit(POSTS_PER_CARD)})`),
-    )
-    .select(['posts.id', 'posts.author_id', 'posts.text', 'posts.photo', 'posts.created_at'])
-    .where('presences.venue_id', '=', $.venueId)
-    .where(sql`not ${reportedBy($.viewerId, 'posts.id')}`)
-    .orderBy('posts.created_at', 'desc'),
+    .selectFrom('posts')
+    .select(['id', 'author_id', 'text', 'photo', 'created_at', reportedBy($.viewerId, 'posts.id').as('reported')])
+    .where('venue_id', '=', $.venueId)
+    .where('created_at', '>', $.since)
+    .where(sql`anonymous = 0 and state = 'shown'`)
+    .orderBy('created_at', 'desc'),
 );
 
 function aboutDeck(hena, viewer, venueId) {
@@ -85,29 +82,41 @@ export async function readFaces(hena, viewer, venueId) {
   return { faces, ...(await hena.db.one(countPeople, about)) };
 }
 
+async function newestPostsByAuthor(db, about) {
+  const byAuthor = new Map();
+  for (const post of await db.all(findNamedPosts, about)) {
+    const posts = byAuthor.get(post.author_id);
+    if (!posts) byAuthor.set(post.author_id, [post]);
+    else if (posts.length < POSTS_PER_CARD) posts.push(post);
+  }
+  return byAuthor;
+}
+
+const presentCardPosts = (hena, rows = []) =>
+  rows
+    .filter((row) => !row.reported)
+    .map((row) => ({
+      id: row.id,
+      text: row.text,
+      photo: hena.photoLinks.present(row.photo),
+      created_at: iso(row.created_at),
+    }));
+
 async function readCards(hena, viewer, venueId, find) {
   const about = aboutDeck(hena, viewer, venueId);
   const year = cairoYear(about.now);
-  const people = new Map();
-  for (const row of await hena.db.all(find, about)) {
-    const card = Object.assign(presentPerson(hena, row, year), {
+  const rows = await hena.db.all(find, about);
+  const posts = await newestPostsByAuthor(hena.db, about);
+  const people = rows.map((row) =>
+    Object.assign(presentPerson(hena, row, year), {
       here_now: Boolean(row.here_now),
       following: Boolean(row.following),
       follows_you: Boolean(row.follows_you),
       my_like: row.my_like,
-      posts: [],
-    });
-    people.set(card.id, card);
-  }
-  for (const { id, author_id: authorId, text, photo, created_at: createdAt } of await hena.db.all(
-    findCardPosts,
-    about,
-  )) {
-    const card = people.get(authorId);
-    if (card && !card.reported)
-      card.posts.push({ id, text, photo: hena.photoLinks.present(photo), created_at: iso(createdAt) });
-  }
-  return { people: [...people.values()] };
+      posts: row.person_reported ? [] : presentCardPosts(hena, posts.get(row.person_id)),
+    }),
+  );
+  return { people };
 }
 
 export const readDeck = (hena, viewer, venueId) => readCards(hena, viewer, venueId, findCards);
