@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { sql } from 'kysely';
 import { metresBetween } from '../../rules/geo.js';
 import { HERE_NOW_FOR, HOUR, WORST_ACCURACY_M } from '../../rules/limits.js';
 import { slots, statement } from '../platform/database/statement.js';
@@ -37,7 +38,7 @@ const findLastSighting = statement((q, $) =>
     .select(['lat', 'lng', 'last_seen_at'])
     .where('user_id', '=', $.userId)
     .orderBy('last_seen_at', 'desc')
-    .limit(1),
+    .limit(sql.lit(1)),
 );
 
 async function refuseJump(tx, userId, venue, now) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { HOUR, POSTS_PER_HOUR } from '../../rules/limits.js';
 import { attachPhoto, discardPhoto } from '../photos/photos.js';
 import { iso } from '../platform/clock.js';
@@ -20,11 +21,16 @@ const findLastAllowed = statement((q, $) =>
     .where('author_id', '=', $.author_id)
     .where('venue_id', '=', $.venue_id)
     .orderBy('created_at', 'desc')
-    .limit(1)
-    .offset(POSTS_PER_HOUR - 1),
+    .limit(sql.lit(1))
+    .offset(sql.lit(POSTS_PER_HOUR - 1)),
 );
 const findNewest = statement((q, $) =>
-  q.selectFrom('posts').select('created_at').where('venue_id', '=', $.venue_id).orderBy('created_at', 'desc').limit(1),
+  q
+    .selectFrom('posts')
+    .select('created_at')
+    .where('venue_id', '=', $.venue_id)
+    .orderBy('created_at', 'desc')
+    .limit(sql.lit(1)),
 );
 const insertPost = statement((q, $) =>
   q.insertInto('posts').values({

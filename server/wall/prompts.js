@@ -10,7 +10,7 @@ const WATCHED = sql`watched = 1`;
 
 const newestFirst = (q, $) =>
   q.selectFrom('prompts').selectAll().where('venue_id', '=', $.venueId).orderBy('ends_at', 'desc');
-const findLatest = statement((q, $) => newestFirst(q, $).limit(1));
+const findLatest = statement((q, $) => newestFirst(q, $).limit(sql.lit(1)));
 const findRecent = statement((q, $) => newestFirst(q, $).limit(PROMPTS_BEFORE_REPEAT));
 const findTemplates = statement((q) => q.selectFrom('prompt_templates').selectAll());
 const insertPrompt = statement((q, $) =>

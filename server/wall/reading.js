@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { POSTS_PER_PAGE } from '../../rules/limits.js';
-import { readFaces } from '../people/deck.js';
+import { readFaces, unplannedTime } from '../people/deck.js';
 import { AUTHOR_COLUMNS } from '../people/present.js';
 import { statement } from '../platform/database/statement.js';
 import { Refusal } from '../platform/refusal.js';
@@ -31,7 +31,7 @@ const visibleComments = (q, $) => visible(q, $, 'comments', 'post_id', 'parent_i
 
 const findPage = statement((q, $) =>
   visiblePosts(q, $)
-    .where('posts.created_at', '<', $.before)
+    .where('posts.created_at', '<', unplannedTime($.before))
     .orderBy('posts.created_at', 'desc')
     .limit(sql.lit(POSTS_PER_PAGE + 1)),
 );
