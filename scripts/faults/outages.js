@@ -49,7 +49,7 @@ async function refusedQuickly(request) {
 /** Takes PostgreSQL, Redis and the file store away from one running server in turn, and gives each back. */
 export async function loseEachService(dataDir, env) {
   const [postgres, redis, files] = await Promise.all([env.DATABASE_URL, env.REDIS_URL, env.S3_URL].map(relay));
-  const relayed = { DATABASE_URL: postgres.url, REDIS_URL: redis.url, S3_URL: files.url, LOG_LEVEL: 'warn' };
+  const relayed = { DATABASE_URL: postgres.url, REDIS_URL: redis.url, S3_URL: files.url, LOG_LEVEL: 'silent' };
   const server = await launchHena(['demo', '--empty', '--data', dataDir, '--port', '0'], relayed);
   const keys = bucketStore(env.S3_URL, 'keys');
   // A store that has just started takes a while to accept its first writes.
