@@ -13,6 +13,9 @@ const CARDS = 200;
 const POSTS_PER_CARD = 3;
 const THEM = sql.ref('users.id');
 
+/** Keeps a time from PostgreSQL's planner, which on seeing it would plan the statement anew at every run. */
+export const unplannedTime = (time) => sql`(select cast(${time} as bigint))`;
+
 const deck = (q, $) =>
   q
     .selectFrom('presences')
@@ -64,7 +67,7 @@ const findNamedPosts = statement((q, $) =>
     .selectFrom('posts')
     .select(['id', 'author_id', 'text', 'photo', 'created_at', reportedBy($.viewerId, 'posts.id').as('reported')])
     .where('venue_id', '=', $.venueId)
-    .where('created_at', '>', $.since)
+    .where('created_at', '>', unplannedTime($.since))
     .where(sql`anonymous = 0 and state = 'shown'`)
     .orderBy('created_at', 'desc'),
 );
