@@ -82,9 +82,12 @@ export async function prepareSeaweed(dir) {
   const credentials = { accessKeyId: 'hena', secretAccessKey: 'a/secret' };
   const client = new S3Client({ endpoint: `http://${host}`, region: 'us-east-1', credentials, forcePathStyle: true });
   async function ready() {
-    // Fails once the bucket exists; the write shows whether it does.
+    // Fails once the bucket exists; the writes show whether it does.
     await client.send(new CreateBucketCommand({ Bucket: 'hena' })).catch(() => {});
-    await client.send(new PutObjectCommand({ Bucket: 'hena', Key: 'ready', Body: 'x'.repeat(10_000) }));
+    // In its first 15 seconds SeaweedFS may take one write and then hold the next, so one proves nothing.
+    for (const Key of ['first', 'second', 'third']) {
+      await client.send(new PutObjectCommand({ Bucket: 'hena', Key, Body: 'ready' }));
+    }
   }
   return { url: `http://hena:a%2Fsecret@${host}/hena`, ...program('weed', args, dir, ready) };
 }
