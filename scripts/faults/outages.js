@@ -52,8 +52,6 @@ export async function loseEachService(dataDir, env) {
   const relayed = { DATABASE_URL: postgres.url, REDIS_URL: redis.url, S3_URL: files.url, LOG_LEVEL: 'silent' };
   const server = await launchHena(['demo', '--empty', '--data', dataDir, '--port', '0'], relayed);
   const keys = bucketStore(env.S3_URL, 'keys');
-  // A store that has just started takes a while to accept its first writes.
-  await eventually(() => keys.put('ready', Buffer.alloc(32)));
   const db = await openDatabase({ databaseUrl: env.DATABASE_URL }, console);
   try {
     const { hena, first, second, messages } = await seatPair(server.url);
