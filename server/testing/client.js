@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { io } from 'socket.io-client';
 
-/** Calls a running server as one user, or signed out. `ok` methods assert success and give the body. */
+/** Calls a running server as one user, or signed out. `call` gives any reply; the others assert success and give the body. */
 export function createClient(url, token, headers = {}) {
   async function call(method, path, body) {
     const json = body !== undefined && !(body instanceof FormData);
@@ -17,15 +17,17 @@ export function createClient(url, token, headers = {}) {
     return { status: response.status, headers: response.headers, body: await response.json() };
   }
 
-  const succeeding = (method) => async (path, body) => {
+  async function ok(method, path, body) {
     const reply = await call(method, path, body);
     assert.ok(reply.status < 300, `${method} ${path} gave ${reply.status} ${JSON.stringify(reply.body)}`);
     return reply.body;
-  };
+  }
+  const succeeding = (method) => (path, body) => ok(method, path, body);
 
   return {
     token,
     call,
+    ok,
     get: succeeding('GET'),
     post: succeeding('POST'),
     put: succeeding('PUT'),
@@ -40,6 +42,34 @@ export function createClient(url, token, headers = {}) {
       return reply.body;
     },
   };
+}
+
+/** A demo server's mail, as a function from an address to the newest link sent to it. */
+export const outboxOf = (guest) => async (email) =>
+  (await guest.get(`/dev/outbox?email=${encodeURIComponent(email)}`)).messages[0].link;
+
+/** Asks for a sign-in link and reads it from the mail. */
+export async function askForLink(guest, email, { destination, mailbox = outboxOf(guest) } = {}) {
+  await guest.post('/auth/email', { email, destination });
+  return new URL(await mailbox(email));
+}
+
+/** Signs in by link, and resolves to the session's token. */
+export async function sessionFor(guest, email, options) {
+  const link = await askForLink(guest, email, options);
+  return (await guest.post('/auth/verify', { token: link.searchParams.get('token') })).token;
+}
+
+/** Completes onboarding, by default as an adult woman, and resolves to the user. */
+export async function onboard(client, name, profile) {
+  const defaults = { first_name: name, birth_year: 1998, gender: 'woman', accept_terms: true };
+  return (await client.post('/me', { ...defaults, ...profile })).user;
+}
+
+export function upload(bytes) {
+  const form = new FormData();
+  form.set('file', new Blob([bytes]), 'photo.jpg');
+  return form;
 }
 
 /** A connected socket that records what it hears. */
