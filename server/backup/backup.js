@@ -6,8 +6,8 @@ import { photoFiles } from '../photos/photos.js';
 import { SetupError } from '../platform/setupError.js';
 import { countRows, freshTables, manifestPath, openPhotos, tablePath, tablesPath } from './layout.js';
 
-// Who is where must not outlive the visit. Phones check in again by themselves.
-const LEFT_OUT = new Set(['presences']);
+// Who is where must not outlive the visit. Phones check in again by themselves, and loading rows makes revisions.
+const LEFT_OUT = new Set(['presences', 'revisions']);
 
 const ENGINES = {
   sqlite: {

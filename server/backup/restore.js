@@ -77,9 +77,9 @@ async function rebuild(tx, dir, manifest, fresh) {
     const dropping = query.schema.dropTable(table);
     await (tx.kind === 'postgres' ? dropping.cascade() : dropping).execute();
   }
-  for (const migration of MIGRATIONS.slice(0, manifest.migrations)) await migration(query);
+  for (const migration of MIGRATIONS.slice(0, manifest.migrations)) await migration(query, tx.kind);
   await checkingReferencesLast(tx, () => loadTables(query, dir, manifest.rows));
-  for (const migration of MIGRATIONS.slice(manifest.migrations)) await migration(query);
+  for (const migration of MIGRATIONS.slice(manifest.migrations)) await migration(query, tx.kind);
 }
 
 /** Loads a backup into unused storage, all of it or none. No server may be running on that storage. */

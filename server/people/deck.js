@@ -1,128 +1,97 @@
 import { sql } from 'kysely';
-import { cairoYear } from '../../rules/calendar.js';
-import { DAY } from '../../rules/limits.js';
 import { iso } from '../platform/clock.js';
 import { statement } from '../platform/database/statement.js';
-import { isHereNow, isInDeck, isPresent, requirePresence } from '../presence/access.js';
-import { maySeePerson, reportedBy } from '../safety/visibility.js';
-import { AUTHOR_COLUMNS, personColumns, presentAuthor, presentPerson } from './present.js';
-import { follows, likeBetween } from './relation.js';
+import { encodeReply, encoderFor } from '../platform/encoding.js';
+import { requirePresence } from '../presence/access.js';
+import { sightOf } from '../safety/visibility.js';
+import { crowdAt, crowdWithPostsAt } from './crowd.js';
+import { presentAuthor, presentPerson } from './present.js';
+import { isRemembered } from './relation.js';
 
 const FACES = 12;
 const CARDS = 200;
-const POSTS_PER_CARD = 3;
-const THEM = sql.ref('users.id');
 
-/** Keeps a time from PostgreSQL's planner, which on seeing it would plan the statement anew at every run. */
-export const unplannedTime = (time) => sql`(select cast(${time} as bigint))`;
+const findTies = statement((q, $) => {
+  const tiesIn = (table, mine, theirs, tie) =>
+    q
+      .selectFrom(table)
+      .innerJoin('presences', 'presences.user_id', theirs)
+      .select(['presences.user_id', tie.as('tie')])
+      .where(mine, '=', $.viewerId)
+      .where('presences.venue_id', '=', $.venueId);
+  return tiesIn('likes', 'from_id', 'to_id', sql.ref('kind'))
+    .where(isRemembered($.now))
+    .unionAll(tiesIn('follows', 'follower_id', 'followee_id', sql.lit('following')))
+    .unionAll(tiesIn('follows', 'followee_id', 'follower_id', sql.lit('follows_you')));
+});
 
-const deck = (q, $) =>
-  q
-    .selectFrom('presences')
-    .innerJoin('users', 'users.id', 'presences.user_id')
-    .where('presences.venue_id', '=', $.venueId)
-    .where('presences.user_id', '<>', $.viewerId)
-    .where(isInDeck('presences', $.now))
-    .where(maySeePerson($.viewerId, 'users'));
+/** Between the viewer and the people at a venue, each by the other's id. */
+async function readTies({ db, clock }, viewerId, venueId) {
+  const ties = { likes: new Map(), following: new Set(), follows_you: new Set() };
+  for (const { user_id: id, tie } of await db.all(findTies, { viewerId, venueId, now: clock.now() })) {
+    if (tie in ties) ties[tie].add(id);
+    else ties.likes.set(id, tie);
+  }
+  return ties;
+}
 
-const nearestFirst = (q, $) =>
-  deck(q, $)
-    .select(isHereNow('presences', $.now).as('here_now'))
-    .orderBy('here_now', 'desc')
-    .orderBy('distance_bucket')
-    .orderBy('shuffle');
+const othersIn = (sight, { rows }) => rows.filter((row) => row.person_id !== sight.viewerId && sight.sees(row.side));
 
-const cards = (q, $) =>
-  nearestFirst(q, $)
-    .select(personColumns($.viewerId))
-    .select([
-      follows($.viewerId, THEM).as('following'),
-      follows(THEM, $.viewerId).as('follows_you'),
-      likeBetween($.viewerId, THEM, $.now).as('my_like'),
-    ])
-    .limit(sql.lit(CARDS));
+const encodeFace = encoderFor((hena, row) => ({ ...presentAuthor(hena, row), here_now: Boolean(row.here_now) }));
 
-const findFaces = statement((q, $) =>
-  nearestFirst(q, $)
-    .select(AUTHOR_COLUMNS)
-    .select(reportedBy($.viewerId, 'users.id').as('person_reported'))
-    .limit(sql.lit(FACES)),
-);
-const countPeople = statement((q, $) =>
-  deck(q, $).select([
-    sql`count(*)`.as('people_count'),
-    sql`count(*) filter (where ${isHereNow('presences', $.now)})`.as('here_count'),
-  ]),
-);
-const findCards = statement(cards);
-const findUndecidedCards = statement((q, $) =>
-  cards(q, $)
-    .where(isPresent('presences', $.now))
-    .where(likeBetween($.viewerId, THEM, $.now), 'is', null),
-);
-// One range of the wall's index. Asking for each person's newest with `id in (… limit 3)` costs SQLite three times
-// as much, and makes PostgreSQL read every post of every wall.
-const findNamedPosts = statement((q, $) =>
-  q
-    .selectFrom('posts')
-    .select(['id', 'author_id', 'text', 'photo', 'created_at', reportedBy($.viewerId, 'posts.id').as('reported')])
-    .where('venue_id', '=', $.venueId)
-    .where('created_at', '>', unplannedTime($.since))
-    .where(sql`anonymous = 0 and state = 'shown'`)
-    .orderBy('created_at', 'desc'),
-);
+const encodeCard = encoderFor((hena, row) => ({
+  ...presentPerson(hena, row),
+  here_now: Boolean(row.here_now),
+  following: row.following,
+  follows_you: row.follows_you,
+  my_like: row.my_like,
+  posts: row.posts
+    .filter((post, place) => !row.person_reported && !(row.reported_places & (1 << place)))
+    .map((post) => ({
+      id: post.id,
+      text: post.text,
+      photo: hena.photoLinks.present(post.photo),
+      created_at: iso(post.created_at),
+    })),
+}));
 
-function aboutDeck(hena, viewer, venueId) {
-  requirePresence(hena, viewer, venueId);
-  const now = hena.clock.now();
-  return { viewerId: viewer.id, venueId, now, since: now - DAY };
+const cardFor = (sight, ties, { person_id: id, posts }) => ({
+  person_reported: sight.hasReported(id),
+  following: ties.following.has(id),
+  follows_you: ties.follows_you.has(id),
+  my_like: ties.likes.get(id) ?? null,
+  reported_places: posts.reduce((bits, post, place) => bits | (sight.hasReported(post.id) << place), 0),
+});
+
+/** The head of a wall: its encoded `faces`, and how many others there are. */
+export async function describeFaces(hena, sight, venueId) {
+  const others = othersIn(sight, await crowdAt(hena, venueId));
+  const encode = (row) => encodeFace(hena, row, { person_reported: sight.hasReported(row.person_id) });
+  return {
+    faces: others.slice(0, FACES).map(encode),
+    people_count: others.length,
+    here_count: others.filter((row) => row.here_now).length,
+  };
 }
 
 export async function readFaces(hena, viewer, venueId) {
-  const about = aboutDeck(hena, viewer, venueId);
-  const rows = await hena.db.all(findFaces, about);
-  const faces = rows.map((row) => Object.assign(presentAuthor(hena, row), { here_now: Boolean(row.here_now) }));
-  return { faces, ...(await hena.db.one(countPeople, about)) };
+  requirePresence(hena, viewer, venueId);
+  const { faces, ...counts } = await describeFaces(hena, await sightOf(hena.db, viewer.id), venueId);
+  return encodeReply({ faces }, counts);
 }
 
-async function newestPostsByAuthor(db, about) {
-  const byAuthor = new Map();
-  for (const post of await db.all(findNamedPosts, about)) {
-    const posts = byAuthor.get(post.author_id);
-    if (!posts) byAuthor.set(post.author_id, [post]);
-    else if (posts.length < POSTS_PER_CARD) posts.push(post);
-  }
-  return byAuthor;
+async function readCards(hena, viewer, venueId, belongs) {
+  requirePresence(hena, viewer, venueId);
+  const crowd = await crowdWithPostsAt(hena, venueId);
+  const sight = await sightOf(hena.db, viewer.id);
+  const ties = await readTies(hena, viewer.id, venueId);
+  const dealt = othersIn(sight, crowd).filter((row) => belongs(row, ties));
+  return dealt.slice(0, CARDS).map((row) => encodeCard(hena, row, cardFor(sight, ties, row)));
 }
 
-const presentCardPosts = (hena, rows = []) =>
-  rows
-    .filter((row) => !row.reported)
-    .map((row) => ({
-      id: row.id,
-      text: row.text,
-      photo: hena.photoLinks.present(row.photo),
-      created_at: iso(row.created_at),
-    }));
+export const readDeck = async (hena, viewer, venueId) =>
+  encodeReply({ people: await readCards(hena, viewer, venueId, () => true) });
 
-async function readCards(hena, viewer, venueId, find) {
-  const about = aboutDeck(hena, viewer, venueId);
-  const year = cairoYear(about.now);
-  const rows = await hena.db.all(find, about);
-  const posts = await newestPostsByAuthor(hena.db, about);
-  const people = rows.map((row) =>
-    Object.assign(presentPerson(hena, row, year), {
-      here_now: Boolean(row.here_now),
-      following: Boolean(row.following),
-      follows_you: Boolean(row.follows_you),
-      my_like: row.my_like,
-      posts: row.person_reported ? [] : presentCardPosts(hena, posts.get(row.person_id)),
-    }),
-  );
-  return { people };
-}
-
-export const readDeck = (hena, viewer, venueId) => readCards(hena, viewer, venueId, findCards);
-
-/** Those still present whom the viewer has neither liked nor passed. */
-export const readUndecided = (hena, viewer, venueId) => readCards(hena, viewer, venueId, findUndecidedCards);
+/** The encoded cards of those still present whom the viewer has neither liked nor passed. */
+export const readUndecided = (hena, viewer, venueId) =>
+  readCards(hena, viewer, venueId, (row, ties) => row.present && !ties.likes.has(row.person_id));

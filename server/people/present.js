@@ -10,12 +10,10 @@ export const AUTHOR_COLUMNS = [
   'users.sample',
 ];
 
-export const personColumns = (viewerId) => [
-  ...AUTHOR_COLUMNS,
-  'users.birth_year',
-  'users.line',
-  reportedBy(viewerId, 'users.id').as('person_reported'),
-];
+/** What `presentPerson` reads, but for `person_reported`, which `personColumns` adds. */
+export const PERSON_COLUMNS = [...AUTHOR_COLUMNS, 'users.birth_year', 'users.line'];
+
+export const personColumns = (viewerId) => [...PERSON_COLUMNS, reportedBy(viewerId, 'users.id').as('person_reported')];
 
 export const presentAuthor = (hena, row) => ({
   id: row.person_id,
@@ -24,9 +22,9 @@ export const presentAuthor = (hena, row) => ({
   sample: Boolean(row.sample),
 });
 
-export const presentPerson = (hena, row, year = cairoYear(hena.clock.now())) =>
+export const presentPerson = (hena, row) =>
   Object.assign(presentAuthor(hena, row), {
-    age_range: ageRange(row.birth_year, year),
+    age_range: ageRange(row.birth_year, cairoYear(hena.clock.now())),
     line: row.person_reported ? null : row.line,
     reported: Boolean(row.person_reported),
   });

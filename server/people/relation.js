@@ -4,11 +4,14 @@ import { Refusal } from '../platform/refusal.js';
 import { isInDeck, requirePresence, venueOf } from '../presence/access.js';
 import { maySeePerson } from '../safety/visibility.js';
 
-export const follows = (followerId, followeeId) =>
+const follows = (followerId, followeeId) =>
   sql`exists (select 1 from follows where follower_id = ${followerId} and followee_id = ${followeeId})`;
 
-export const likeBetween = (fromId, toId, now) =>
-  sql`(select kind from likes where from_id = ${fromId} and to_id = ${toId} and (forget_at is null or forget_at > ${now}))`;
+/** Whether a row of `likes` still counts: a pass is forgotten. */
+export const isRemembered = (now) => sql`(forget_at is null or forget_at > ${now})`;
+
+const likeBetween = (fromId, toId, now) =>
+  sql`(select kind from likes where from_id = ${fromId} and to_id = ${toId} and ${isRemembered(now)})`;
 
 const ME = sql.ref('me.id');
 const THEM = sql.ref('them.id');

@@ -25,7 +25,7 @@ const objectOf = (properties) => ({
 /**
  * Declares a route: `route('POST /posts/:id/comments', { body, query, access, limit }, (hena, request) => reply)`.
  * Path parameters are ids. `access` is 'member' unless given; `limit` names a rate limit spent per account.
- * Any other option goes to Fastify.
+ * A reply is an object, or bytes, which are JSON unless given a type. Any other option goes to Fastify.
  */
 export function route(signature, { body, query, access = 'member', limit, ...options }, handle) {
   const [method, url] = signature.split(' ');
@@ -48,6 +48,11 @@ export function mountRoutes(http, hena, routes, admit) {
       await hena.spend('requests', request.viewer.id);
       if (limit) await hena.spend(limit, request.viewer.id);
     }
+    async function handler(request, reply) {
+      const body = await handle(hena, request, reply);
+      if (Buffer.isBuffer(body) && !reply.hasHeader('content-type')) reply.type('application/json; charset=utf-8');
+      return body ?? {};
+    }
     http.route({
       ...options,
       method,
@@ -55,7 +60,7 @@ export function mountRoutes(http, hena, routes, admit) {
       schema,
       config: { access },
       onRequest: access === 'open' ? undefined : onRequest,
-      handler: async (request, reply) => (await handle(hena, request, reply)) ?? {},
+      handler,
     });
   }
 }

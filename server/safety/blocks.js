@@ -7,7 +7,7 @@ import { requireAcquaintance } from '../people/relation.js';
 import { iso } from '../platform/clock.js';
 import { slots, statement } from '../platform/database/statement.js';
 import { Refusal } from '../platform/refusal.js';
-import { requireComment, requirePost } from '../wall/reading.js';
+import { requireComment, requirePost } from '../wall/items.js';
 
 const EXCERPT_LENGTH = 60;
 

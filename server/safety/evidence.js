@@ -3,7 +3,7 @@ import { copyChat, copyMessage } from '../chat/transcript.js';
 import { requireAcquaintance } from '../people/relation.js';
 import { unseal } from '../platform/cipher.js';
 import { statement } from '../platform/database/statement.js';
-import { requireComment, requirePost } from '../wall/reading.js';
+import { requireComment, requirePost } from '../wall/items.js';
 
 const findProfile = statement((q, $) =>
   q.selectFrom('users').select(['first_name', 'line', 'photo']).where('id', '=', $.id),

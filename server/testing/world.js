@@ -8,7 +8,7 @@ import { addVenue } from '../demo/samples.js';
 import { createClock } from '../platform/clock.js';
 import { createLog } from '../platform/log.js';
 import { startServer } from '../start.js';
-import { connectSocket, createClient } from './client.js';
+import { askForLink, connectSocket, createClient, onboard, sessionFor, upload } from './client.js';
 import { createPostgresDatabase, POSTGRES_URL } from './databases.js';
 
 export const START = Date.parse('2027-03-10T10:00:00Z');
@@ -17,11 +17,7 @@ const TAHRIR = { lat: 30.0444, lng: 31.2357 };
 export const picture = (width = 64, height = 48) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } });
 
-export function upload(bytes) {
-  const form = new FormData();
-  form.set('file', new Blob([bytes]), 'photo.jpg');
-  return form;
-}
+export { upload };
 
 /**
  * A real server on a frozen clock, on PostgreSQL when TEST_DATABASE_URL is set and on an SQLite file otherwise, with
@@ -86,28 +82,19 @@ export async function createWorld(t, settings = {}) {
     venue: (overrides) =>
       addVenue(server.hena, { name: 'Café', ...offsetBy(TAHRIR, 1000 * (count += 1), 0), radius_m: 50, ...overrides }),
 
-    async linkToken(email, destination) {
-      await world.guest.post('/auth/email', { email, destination });
-      const { messages } = await world.guest.get(`/dev/outbox?email=${encodeURIComponent(email)}`);
-      return new URL(messages[0].link).searchParams.get('token');
-    },
+    linkToken: async (email, destination) =>
+      (await askForLink(world.guest, email, { destination })).searchParams.get('token'),
 
     /** A client that is signed in, and has not been through onboarding unless the address has. */
     async signIn(email = `person${(count += 1)}@example.com`, headers = {}) {
-      const { token } = await world.guest.post('/auth/verify', { token: await world.linkToken(email) });
+      const token = await sessionFor(world.guest, email);
       return { ...createClient(url, token, { connection: 'close', ...headers }), email };
     },
 
     /** An onboarded user, by default a woman who is at the café. `at: null` leaves them nowhere. */
     async visitor(name, { at = world.cafe, headers, ...profile } = {}) {
       const client = await world.signIn(undefined, headers);
-      const { user } = await client.post('/me', {
-        first_name: name,
-        birth_year: 1998,
-        gender: 'woman',
-        accept_terms: true,
-        ...profile,
-      });
+      const user = await onboard(client, name, profile);
       const visitor = withActions(world, { ...client, id: user.id });
       if (at) await visitor.goTo(at);
       return visitor;

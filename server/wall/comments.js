@@ -4,7 +4,7 @@ import { slots, statement } from '../platform/database/statement.js';
 import { Refusal, requireText } from '../platform/refusal.js';
 import { announce, announceNew } from './announce.js';
 import { presentComment } from './present.js';
-import { requireComment, requirePost } from './reading.js';
+import { requireComment, requirePost } from './items.js';
 
 const findRepeat = statement((q, $) =>
   q.selectFrom('comments').select('id').where('author_id', '=', $.author_id).where('client_id', '=', $.client_id),
@@ -59,7 +59,7 @@ export async function createComment(hena, viewer, postId, body) {
     if (!repeat) await insertUnderPost(hena, tx, viewer, draft);
     return requireComment(hena, tx, viewer, (repeat ?? draft).id);
   });
-  const comment = presentComment(hena, rows.comment, viewer.id);
+  const comment = presentComment(hena, rows.comment);
   if (comment.id === draft.id) await announceNew(hena, 'comment', comment, rows.post, rows.comment);
   return { comment };
 }

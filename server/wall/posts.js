@@ -9,7 +9,7 @@ import { requirePresence } from '../presence/access.js';
 import { announce, announceNew } from './announce.js';
 import { presentPost } from './present.js';
 import { isPromptOf } from './prompts.js';
-import { requirePost } from './reading.js';
+import { requirePost } from './items.js';
 
 const findRepeat = statement((q, $) =>
   q.selectFrom('posts').select('id').where('author_id', '=', $.author_id).where('client_id', '=', $.client_id),
@@ -80,7 +80,7 @@ export async function createPost(hena, viewer, body) {
     if (!repeat) await insertWithinLimit(tx, draft, hena.clock.now());
     return requirePost(hena, tx, viewer, (repeat ?? draft).id);
   });
-  const post = presentPost(hena, row, viewer.id);
+  const post = presentPost(hena, row);
   if (row.id === draft.id) await announceNew(hena, 'post', post, row);
   return { post };
 }

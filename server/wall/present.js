@@ -2,20 +2,20 @@ import { presentAuthor } from '../people/present.js';
 import { iso } from '../platform/clock.js';
 
 // The one place where a post or comment meets its author. An anonymous one keeps only `mine`, for the author alone.
-const presentItem = (hena, row, viewerId) => ({
+const presentItem = (hena, row) => ({
   id: row.id,
   text: row.reported ? null : row.text,
   author: row.anonymous || row.reported ? null : presentAuthor(hena, row),
   anonymous: Boolean(row.anonymous),
-  mine: row.person_id === viewerId,
+  mine: row.mine,
   created_at: iso(row.created_at),
   reported: Boolean(row.reported),
 });
 
-export const presentReactions = (stored) => (stored ? JSON.parse(stored) : {});
+const presentReactions = (stored) => (stored ? JSON.parse(stored) : {});
 
-export const presentPost = (hena, row, viewerId) =>
-  Object.assign(presentItem(hena, row, viewerId), {
+export const presentPost = (hena, row) =>
+  Object.assign(presentItem(hena, row), {
     venue_id: row.venue_id,
     photo: row.reported ? null : hena.photoLinks.present(row.photo),
     prompt_id: row.prompt_id,
@@ -24,8 +24,8 @@ export const presentPost = (hena, row, viewerId) =>
     comment_count: row.comment_count,
   });
 
-export const presentComment = (hena, row, viewerId) =>
-  Object.assign(presentItem(hena, row, viewerId), { post_id: row.post_id, parent_id: row.parent_id });
+export const presentComment = (hena, row) =>
+  Object.assign(presentItem(hena, row), { post_id: row.post_id, parent_id: row.parent_id });
 
 export const presentPrompt = (row, language) => ({
   id: row.id,

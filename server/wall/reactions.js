@@ -1,6 +1,6 @@
 import { statement } from '../platform/database/statement.js';
 import { announce } from './announce.js';
-import { requirePost } from './reading.js';
+import { requirePost } from './items.js';
 
 const clearReaction = statement((q, $) =>
   q.deleteFrom('reactions').where('post_id', '=', $.postId).where('user_id', '=', $.userId),

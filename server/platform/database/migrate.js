@@ -14,7 +14,7 @@ export function migrate(db) {
       throw new SetupError('This database was written by a newer release of Hena. Upgrade Hena to open it.');
     }
     for (let number = applied + 1; number <= MIGRATIONS.length; number += 1) {
-      await MIGRATIONS[number - 1](query);
+      await MIGRATIONS[number - 1](query, db.kind);
       await query.insertInto('migrations').values({ number }).execute();
     }
   });

@@ -1,3 +1,5 @@
+import { sql as fragment } from 'kysely';
+
 class Slot {
   constructor(name) {
     this.name = name;
@@ -31,6 +33,9 @@ export function statement(build) {
     };
   };
 }
+
+/** Keeps a time from PostgreSQL's planner, which on seeing it would plan the statement anew at every run. */
+export const unplanned = (time) => fragment`(select cast(${time} as bigint))`;
 
 /** `{ name: $.name }` for each name: the values of an insert or update. */
 export const slots = ($, ...columns) => Object.fromEntries(columns.map((column) => [column, $[column]]));
