@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { access, constants, open, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { bucketStore } from './bucket.js';
 
 const nullIfMissing = (error) => (error.code === 'ENOENT' ? null : Promise.reject(error));
 
@@ -45,19 +46,12 @@ function memoryStore() {
   };
 }
 
-// The S3 client is slow to load, so only those who use it wait for it.
-function lazyBucketStore(s3Url, folder) {
-  const opening = import('./bucket.js').then(({ bucketStore }) => bucketStore(s3Url, folder));
-  const forward = (method) => [method, async (...args) => (await opening)[method](...args)];
-  return Object.fromEntries(['put', 'get', 'remove', 'check'].map(forward));
-}
-
 /**
  * A named store of bytes, 'photos' or 'keys': `put(name, bytes)`, `get(name)` (null if missing), `remove(names)`, and
  * `check()`, which rejects while the store is out of reach.
  */
 export function openFiles(config, store) {
   if (config.memory) return memoryStore();
-  if (config.s3Url) return lazyBucketStore(config.s3Url, store);
+  if (config.s3Url) return bucketStore(config.s3Url, store);
   return folderStore(join(config.dataDir, store), { shred: store === 'keys' });
 }

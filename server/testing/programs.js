@@ -5,7 +5,9 @@ import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { delimiter, join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
+import { Redis } from 'ioredis';
 import { MINUTE } from '../../rules/limits.js';
+import { connectBucket } from '../platform/bucket.js';
 
 export const isInstalled = (program) => process.env.PATH.split(delimiter).some((dir) => existsSync(join(dir, program)));
 
@@ -13,7 +15,8 @@ export const isInstalled = (program) => process.env.PATH.split(delimiter).some((
 export async function freePorts(count) {
   const ports = new Set();
   while (ports.size < count) {
-    const port = 10_000 + Math.floor(Math.random() * 20_000);
+    // `fetch` refuses some ports up to 10,080.
+    const port = 11_000 + Math.floor(Math.random() * 20_000);
     const server = createServer().listen(port, '127.0.0.1');
     await once(server, 'listening').then(
       () => ports.add(port),
@@ -54,7 +57,6 @@ function program(command, args, cwd, ready) {
 }
 
 export async function prepareRedis(dir) {
-  const { Redis } = await import('ioredis');
   const [port] = await freePorts(1);
   const url = `redis://127.0.0.1:${port}`;
   async function ready() {
@@ -67,7 +69,6 @@ export async function prepareRedis(dir) {
 
 /** SeaweedFS as an S3 store with one bucket. */
 export async function prepareSeaweed(dir) {
-  const { CreateBucketCommand, PutObjectCommand, S3Client } = await import('@aws-sdk/client-s3');
   const flags = ['master', 'volume', 'filer', 's3'].flatMap((part) => [`${part}.port`, `${part}.port.grpc`]);
   const ports = await freePorts(flags.length);
   const host = `127.0.0.1:${ports[flags.indexOf('s3.port')]}`;
@@ -79,15 +80,13 @@ export async function prepareSeaweed(dir) {
     ...'-s3 -s3.config=s3.json -s3.ip.bind=127.0.0.1 -s3.port.iceberg=0'.split(' '),
     ...flags.map((flag, index) => `-${flag}=${ports[index]}`),
   ];
-  const credentials = { accessKeyId: 'hena', secretAccessKey: 'a/secret' };
-  const client = new S3Client({ endpoint: `http://${host}`, region: 'us-east-1', credentials, forcePathStyle: true });
+  const url = `http://hena:a%2Fsecret@${host}/hena`;
+  const send = connectBucket(url);
   async function ready() {
     // Fails once the bucket exists; the writes show whether it does.
-    await client.send(new CreateBucketCommand({ Bucket: 'hena' })).catch(() => {});
+    await send('PUT', '').catch(() => {});
     // In its first 15 seconds SeaweedFS may take one write and then hold the next, so one proves nothing.
-    for (const Key of ['first', 'second', 'third']) {
-      await client.send(new PutObjectCommand({ Bucket: 'hena', Key, Body: 'ready' }));
-    }
+    for (const name of ['first', 'second', 'third']) await send('PUT', `/${name}`, 'ready');
   }
-  return { url: `http://hena:a%2Fsecret@${host}/hena`, ...program('weed', args, dir, ready) };
+  return { url, ...program('weed', args, dir, ready) };
 }
