@@ -14,12 +14,13 @@ import { createHttp } from './platform/http.js';
 import { openApiRoute } from './platform/openapi.js';
 import { mountRoutes, route } from './platform/routing.js';
 import { presenceRoutes } from './presence/routes.js';
+import { keepRechecking } from './recheck.js';
 import { safetyRoutes } from './safety/routes.js';
 import { serveSockets } from './sockets.js';
 import { wallRoutes } from './wall/routes.js';
 
 export const ROUTES = [
-  route('GET /health', { access: 'open' }, (hena) => hena.checkHealth()),
+  route('GET /health', { access: 'open' }, (hena) => hena.health.check()),
   ...accountRoutes,
   ...photoRoutes,
   ...presenceRoutes,
@@ -42,6 +43,7 @@ export async function buildApp(hena) {
   hena.live.io.attach(http.server);
   serveSockets(hena);
   http.addHook('preClose', async () => void hena.live.io.engine.close());
+  if (hena.redis) http.addHook('preClose', keepRechecking(hena));
   http.addHook('onClose', hena.close);
   return http;
 }

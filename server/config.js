@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { REQUEST_TIMEOUT, SECOND } from '../rules/limits.js';
+import parseAddresses from 'nodemailer/lib/addressparser';
+import { MINUTE, REQUEST_TIMEOUT, SECOND } from '../rules/limits.js';
 import { listOf, readSettings } from './platform/environment.js';
 
 // The app must hear our refusal before it gives up by itself.
@@ -17,6 +18,7 @@ function requiredSettings(mode, env) {
 export function readConfig(mode, options = {}, env = process.env) {
   const settings = readSettings({ ...env, '--port': options.port }, requiredSettings(mode, env));
   const publicUrl = settings.PUBLIC_URL && new URL(settings.PUBLIC_URL);
+  const mailFrom = settings.MAIL_FROM ?? `Hena <hena@${publicUrl?.hostname ?? 'localhost'}>`;
   return {
     demo: mode === 'demo',
     memory: Boolean(options.memory),
@@ -32,11 +34,14 @@ export function readConfig(mode, options = {}, env = process.env) {
     s3Url: settings.S3_URL,
     publicUrl: publicUrl?.origin,
     trustProxy: listOf(settings.TRUST_PROXY) ?? false,
+    // Long enough for a photo on a slow connection.
+    timeToSendRequest: 2 * MINUTE,
+    timeToFinishAtShutdown: 10 * SECOND,
     metricsPort: settings.METRICS_PORT && Number(settings.METRICS_PORT),
     smtpUrl: settings.SMTP_URL,
     smtpTimeout: PATIENCE,
-    mailFrom: settings.MAIL_FROM ?? `Hena <hena@${publicUrl?.hostname ?? 'localhost'}>`,
-    contactEmail: settings.CONTACT_EMAIL ?? null,
+    mailFrom,
+    contactEmail: settings.CONTACT_EMAIL ?? (mode === 'serve' ? parseAddresses(mailFrom)[0].address : null),
     appleTeamId: settings.APPLE_TEAM_ID,
     androidCertificates: listOf(settings.ANDROID_CERT_SHA256?.toUpperCase()),
     rateLimitFactor: Number(settings.RATE_LIMIT_FACTOR ?? 1),

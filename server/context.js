@@ -6,7 +6,7 @@ import { removeDiscardedPhotos } from './photos/photos.js';
 import { createClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/index.js';
 import { openFiles } from './platform/files.js';
-import { createHealthCheck } from './platform/health.js';
+import { createHealth } from './platform/health.js';
 import { createScheduler, sweep } from './platform/jobs.js';
 import { createKeyring } from './platform/keys.js';
 import { createLog } from './platform/log.js';
@@ -46,7 +46,7 @@ async function addServices(hena) {
   hena.keys = createKeyring({ ...hena, store: openFiles(config, 'keys') });
   hena.photoStore = openFiles(config, 'photos');
   await hena.photoStore.check().catch(blame(config.s3Url ? 'S3_URL' : config.dataDir));
-  hena.checkHealth = createHealthCheck(hena);
+  hena.health = createHealth(hena);
   hena.photoLinks = createPhotoLinks(hena);
   hena.jobs = createScheduler(hena, [hena.keys.job, ...JOBS]);
   await loadVenues(hena);

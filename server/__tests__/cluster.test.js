@@ -1,96 +1,96 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { once } from 'node:events';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { launchHena } from '../../e2e/support/server.js';
 import { CHAT_LIFE, FADE_AFTER, MINUTE, SECOND } from '../../rules/limits.js';
+import { backUp } from '../backup/backup.js';
+import { restore } from '../backup/restore.js';
 import { readConfig } from '../config.js';
-import { openHena } from '../context.js';
+import { addModerator } from '../moderation/staff.js';
+import { photoFiles } from '../photos/photos.js';
+import { connectBucket } from '../platform/bucket.js';
 import { openFiles } from '../platform/files.js';
 import { RATE_LIMITS } from '../platform/rateLimits.js';
-import { publishVenues } from '../presence/venues.js';
-import { connectSocket, createClient } from '../testing/client.js';
-import { createPostgresDatabase, POSTGRES_URL } from '../testing/databases.js';
-import { eventually, isInstalled, prepareRedis, prepareSeaweed } from '../testing/programs.js';
-import { picture, upload } from '../testing/world.js';
+import { connectSocket, createClient, onboard, sessionFor, upload } from '../testing/client.js';
+import { asOperator, MISSING_PROGRAMS, startCluster } from '../testing/cluster.js';
+import { POSTGRES_URL } from '../testing/databases.js';
+import { eventually } from '../testing/programs.js';
+import { filesUnder } from '../testing/traces.js';
+import { picture } from '../testing/world.js';
 
 const CAFE = { lat: 30.0444, lng: 31.2357 };
-const missing = ['redis-server', 'weed'].filter((program) => !isInstalled(program)).join(' and ');
+const missing = MISSING_PROGRAMS.join(' and ');
 const skip = POSTGRES_URL ? !process.env.CI && missing !== '' && `needs ${missing} on PATH` : 'needs TEST_DATABASE_URL';
-
-async function startCluster(t) {
-  assert.equal(missing, '', `CI needs ${missing} on PATH`);
-  const dir = await mkdtemp(join(tmpdir(), 'hena-cluster-'));
-  const [database, redis, files] = [await createPostgresDatabase(), await prepareRedis(dir), await prepareSeaweed(dir)];
-  const running = [redis, files];
-  t.after(async () => {
-    await Promise.all(running.map(({ stop }) => stop('SIGKILL')));
-    await database.drop();
-    await rm(dir, { recursive: true });
-  });
-  await Promise.all([redis.start(), files.start()]);
-
-  const env = { DATABASE_URL: database.url, REDIS_URL: redis.url, S3_URL: files.url, LOG_LEVEL: 'silent' };
-  async function launch(name) {
-    const args = ['demo', '--empty', '--port', '0', '--data', join(dir, name)];
-    const instance = await launchHena(args, { ...env, RATE_LIMIT_FACTOR: '1' });
-    running.push(instance);
-    return { ...instance, ...createClient(instance.url, null, { connection: 'close' }) };
-  }
-  const [a, b] = await Promise.all(['a', 'b'].map(launch));
-  return { a, b, redis, files, config: readConfig('task', {}, env) };
-}
 
 const through = (instance, { id, token }) => ({ ...createClient(instance.url, token, { connection: 'close' }), id });
 const checkIn = (user) => user.post('/here', { ...CAFE, accuracy: 10 });
+const leave = (user) => user.post('/here', { lat: 0, lng: 0, accuracy: 10 });
+const advance = (instance, ms) => instance.post('/dev/clock', { advance_s: ms / SECOND });
 
 async function visitor(instance, name) {
-  const email = `${name.toLowerCase()}@example.com`;
-  await instance.post('/auth/email', { email });
-  const [{ link }] = (await instance.get(`/dev/outbox?email=${email}`)).messages;
-  const { token } = await instance.post('/auth/verify', { token: new URL(link).searchParams.get('token') });
-  const profile = { first_name: name, birth_year: 1998, gender: 'woman', accept_terms: true };
-  const { user } = await through(instance, { token }).post('/me', profile);
-  return through(instance, { id: user.id, token });
+  const token = await sessionFor(instance, `${name.toLowerCase()}@example.com`);
+  return through(instance, { ...(await onboard(through(instance, { token }), name)), token });
 }
 
 /** Does `act`, and resolves to the event that it causes. */
-const causing = async (socket, event, act) => (await Promise.all([socket.next(event), act()]))[0];
+async function causing(socket, event, act) {
+  const deadline = once(AbortSignal.timeout(30 * SECOND), 'abort').then(() => assert.fail(`no ${event}`));
+  return (await Promise.all([Promise.race([socket.next(event), deadline]), act()]))[0];
+}
 
-test('two instances on PostgreSQL, Redis and S3 act as one', { skip, timeout: 8 * MINUTE }, async (t) => {
-  const { a, b, redis, files, config } = await startCluster(t);
-  const step = (name, run) => t.test(name, { timeout: 3 * MINUTE }, run);
+test('two instances on PostgreSQL, Redis and S3 act as one', { skip, timeout: 9 * MINUTE }, async (t) => {
+  assert.equal(missing, '', `CI needs ${missing} on PATH`);
+  const { dir, redis, files, config, launch, stop } = await startCluster();
+  t.after(stop);
+  const [a, b] = await Promise.all([launch(), launch()]);
+  const step = (name, run) => t.test(name, { timeout: 2 * MINUTE }, run);
   const { venue } = await a.post('/dev/venues', { name: 'Café', ...CAFE });
   const [nour, salma, dina] = [await visitor(a, 'Nour'), await visitor(b, 'Salma'), await visitor(a, 'Dina')];
-  const wallOf = (user) => user.get(`/venues/${venue.id}/wall`);
+  await asOperator(config, (hena) => addModerator(hena, 'nour@example.com'));
   const pin = (user, text, more) => user.post('/posts', { venue_id: venue.id, text, anonymous: false, ...more });
-  const advance = (instance, ms) => instance.post('/dev/clock', { advance_s: ms / SECOND });
-  let socket, chat, keyId;
-
-  async function listenAsSalma() {
-    socket = await connectSocket(b.url, salma.token);
-    assert.equal((await socket.join(venue.id)).ok, true);
-  }
-
-  async function asOperator(work) {
-    const hena = await openHena(config);
-    await work(hena).finally(hena.close);
-  }
-
-  await step('a venue added or edited elsewhere is used by both', async () => {
-    await asOperator(async (hena) => {
-      await hena.db.query.updateTable('venues').set({ name: 'Riche' }).execute();
-      await publishVenues(hena);
+  const editVenue = (active) =>
+    nour.put(`/mod/venues/${venue.id}`, {
+      name: 'Riche',
+      coordinates: `${CAFE.lat}, ${CAFE.lng}`,
+      radius_m: 50,
+      active,
     });
-    for (const user of [nour, salma, dina]) {
-      await eventually(async () => assert.equal((await checkIn(user)).venue.name, 'Riche'));
-    }
-    await listenAsSalma();
+  let socket, chat, keyId, photo;
+
+  async function listenOnB(user) {
+    await eventually(async () => assert.equal((await checkIn(through(b, user))).venue.name, 'Riche'));
+    const listening = await connectSocket(b.url, user.token);
+    assert.equal((await listening.join(venue.id)).ok, true);
+    return listening;
+  }
+
+  /** Each instance drops every socket as its link returns, so this waits until both have. */
+  async function linkedAgain() {
+    for (const instance of [a, b])
+      await eventually(async () => assert.deepEqual((await instance.get('/health')).away, []));
+    await eventually(async () => {
+      socket = await listenOnB(salma);
+      const dropped = socket.next('disconnect').then(() => false);
+      for (const instance of [a, b]) {
+        assert.ok(await Promise.race([causing(socket, 'clock', () => advance(instance, 0)), dropped]));
+        await Promise.race([socket.heard(), dropped]);
+      }
+      assert.ok(socket.connected);
+    });
+  }
+
+  await step('a venue edited or closed on one is so on the other', async () => {
+    await editVenue(true);
+    socket = await listenOnB(salma);
+    await causing(socket, 'wall:left', () => editVenue(false));
+    await eventually(async () => assert.equal((await checkIn(salma)).status, 'none'));
+    await editVenue(true);
+    socket = await listenOnB(salma);
+    for (const user of [nour, dina]) await checkIn(user);
   });
 
   await step('a post and its photo cross over', async () => {
-    const { photo } = await nour.post('/photos', upload(await picture().jpeg().toBuffer()));
+    ({ photo } = await nour.post('/photos', upload(await picture().jpeg().toBuffer())));
     const { post } = await causing(socket, 'post:new', () => pin(nour, 'Good coffee', { photo_id: photo.id }));
     assert.equal(post.text, 'Good coffee');
     const image = await fetch(new URL(post.photo.url, b.url));
@@ -102,6 +102,12 @@ test('two instances on PostgreSQL, Redis and S3 act as one', { skip, timeout: 8 
     await causing(socket, 'wall:changed', () => dina.post('/blocks', { user_id: salma.id }));
     const { post } = await causing(socket, 'post:new', () => pin(dina, 'Hidden').then(() => pin(nour, 'Shown')));
     assert.equal(post.text, 'Shown');
+    assert.doesNotMatch(JSON.stringify(await salma.get(`/venues/${venue.id}/wall`)), /Hidden|Dina/);
+  });
+
+  await step('a suspension on one closes the socket on the other', async () => {
+    await causing(await listenOnB(dina), 'disconnect', () => nour.post(`/mod/accounts/${dina.id}/suspend`));
+    await through(b, dina).refused('403 suspended', 'GET', '/inbox');
   });
 
   await step('sign-in limits are shared', async () => {
@@ -119,45 +125,71 @@ test('two instances on PostgreSQL, Redis and S3 act as one', { skip, timeout: 8 
     const line = { to_id: salma.id, venue_id: venue.id, text: 'Hello' };
     const { opener } = await causing(socket, 'opener:new', () => nour.post('/openers', line));
     ({ chat } = await salma.post(`/openers/${opener.id}/answer`, { text: 'Hi' }));
-    await asOperator(async ({ db }) => {
-      ({ key_id: keyId } = await db.query.selectFrom('chats').select('key_id').executeTakeFirst());
+    keyId = await asOperator(config, async ({ db }) => {
+      return (await db.query.selectFrom('chats').select('key_id').executeTakeFirst()).key_id;
     });
     await socket.heard();
-    const { message } = await causing(socket, 'chat:message', () =>
-      nour.post(`/chats/${chat.id}/messages`, { text: 'Tea?' }),
-    );
-    assert.equal(message.text, 'Tea?');
+    const tea = () => nour.post(`/chats/${chat.id}/messages`, { text: 'Tea?' });
+    assert.equal((await causing(socket, 'chat:message', tea)).message.text, 'Tea?');
   });
 
-  await step('while Redis is away sockets are dropped and refused, and messages are kept', async () => {
+  await step('a backup takes the photos from the bucket and no key, and restores into another bucket', async () => {
+    const backup = join(dir, 'backup');
+    await asOperator(config, (hena) => backUp(hena, backup));
+    assert.ok(!filesUnder(backup).some((file) => file.includes(keyId)));
+    const other = readConfig('task', { data: join(dir, 'restored') }, { S3_URL: `${files.url}-restored` });
+    await connectBucket(other.s3Url)('PUT', '');
+    await asOperator(other, (hena) => restore(hena, backup));
+    for (const name of photoFiles(photo.id)) {
+      assert.ok((await openFiles(other, 'photos').get(name)).equals(await openFiles(config, 'photos').get(name)));
+    }
+    await assert.rejects(openFiles({ s3Url: `${files.url}-absent` }, 'keys').get(keyId), /status 404/);
+  });
+
+  await step('while Redis is away for all, sockets are refused, requests work and both stay in service', async () => {
     await causing(socket, 'disconnect', redis.stop);
     await assert.rejects(connectSocket(b.url, salma.token), /unavailable/);
-    await b.refused('503 unavailable', 'GET', '/health');
+    for (const instance of [a, b, a]) assert.deepEqual((await instance.get('/health')).away, ['redis']);
     await nour.post(`/chats/${chat.id}/messages`, { text: 'Still there?' });
     await redis.start();
-    // Each instance resets every socket as it returns, so the first ones to connect may be dropped once more.
-    await eventually(() => Promise.all([a.get('/health'), b.get('/health')]));
-    await eventually(async () => {
-      socket = await connectSocket(b.url, salma.token);
-      const heard = socket.next('chat:message').then(() => true);
-      const dropped = socket.next('disconnect').then(() => false);
-      await nour.post(`/chats/${chat.id}/messages`, { text: 'Hello again' });
-      assert.ok(await Promise.race([heard, dropped]));
-    });
-    assert.equal((await socket.join(venue.id)).ok, true);
+    await linkedAgain();
   });
 
   await step('leaving through one instance, or fading, ends the wall on the other', async () => {
-    const leave = () => through(a, salma).post('/here', { lat: 0, lng: 0, accuracy: 10 });
-    assert.equal((await causing(socket, 'wall:left', leave)).venue_id, venue.id);
+    assert.equal((await causing(socket, 'wall:left', () => leave(through(a, salma)))).venue_id, venue.id);
     await socket.heard();
     await pin(through(b, nour), 'After she left');
     assert.deepEqual(await socket.heard('post:new'), []);
 
-    await checkIn(salma);
-    await listenAsSalma();
+    socket = await listenOnB(salma);
     await causing(socket, 'wall:left', () => advance(a, FADE_AFTER + MINUTE));
-    await assert.rejects(wallOf(salma), /not_present/);
+    await assert.rejects(salma.get(`/venues/${venue.id}/wall`), /not_present/);
+  });
+
+  await step('what an instance does while it alone is cut off from Redis still ends access on the other', async () => {
+    const endings = {
+      Leaver: ['wall:left', leave],
+      Quitter: ['disconnect', (user) => user.post('/auth/sign-out')],
+      Deleter: ['disconnect', (user) => user.post('/deletion')],
+      Pest: ['disconnect', (user) => nour.post(`/mod/accounts/${user.id}/suspend`)],
+    };
+    socket = await listenOnB(salma);
+    await a.lines.redis.during('silent', async () => {
+      await eventually(() => b.get('/health').then(() => a.refused('503 unavailable', 'GET', '/health')));
+      const sockets = await Promise.all(
+        Object.entries(endings).map(async ([name, [event, end]]) => {
+          const user = await visitor(a, name);
+          const theirs = await listenOnB(user);
+          await causing(theirs, event, () => end(user));
+          return theirs;
+        }),
+      );
+      await checkIn(nour);
+      await causing(socket, 'post:new', () => pin(through(b, nour), 'For those still here'));
+      assert.deepEqual(await sockets[0].heard('post:new'), []);
+      await causing(socket, 'wall:left', () => advance(a, FADE_AFTER + MINUTE));
+    });
+    await linkedAgain();
   });
 
   await step('when one is killed the chat carries on, whole', async () => {
@@ -165,24 +197,29 @@ test('two instances on PostgreSQL, Redis and S3 act as one', { skip, timeout: 8 
     await causing(socket, 'chat:message', () => through(b, nour).post(`/chats/${chat.id}/messages`, { text: 'Back' }));
     const { messages } = await salma.get(`/chats/${chat.id}/messages`);
     assert.deepEqual(
-      messages.map(({ text }) => text).filter((text) => text !== 'Hello again'),
+      messages.map(({ text }) => text),
       ['Hello', 'Hi', 'Tea?', 'Still there?', 'Back'],
     );
   });
 
-  await step('at the deadline the key leaves the bucket, and the memory of every other process', async () => {
-    await asOperator(async ({ keys }) => {
-      assert.equal((await keys.get(keyId)).length, 32);
-      await causing(socket, 'chat:ended', () => advance(b, CHAT_LIFE));
-      await eventually(async () => assert.equal(await keys.get(keyId), undefined), 30 * SECOND);
-    });
+  await step('at the deadline the key leaves the bucket, and memory with or without word of it', async () => {
+    const deaf = { ...config, redisUrl: undefined };
+    await asOperator(config, ({ keys }) =>
+      asOperator(deaf, async ({ keys: unaware }) => {
+        for (const keyring of [keys, unaware]) assert.equal((await keyring.get(keyId)).length, 32);
+        await causing(socket, 'chat:ended', () => advance(b, CHAT_LIFE));
+        await eventually(async () => assert.equal(await keys.get(keyId), undefined), 30 * SECOND);
+        await unaware.forgetDestroyed();
+        assert.equal(await unaware.get(keyId), undefined);
+      }),
+    );
     assert.equal(await openFiles(config, 'keys').get(keyId), null);
   });
 
   await step('without the file store, uploads get 503 and the rest goes on', async () => {
     await files.stop();
     await salma.refused('503 unavailable', 'POST', '/photos', upload(await picture().jpeg().toBuffer()));
-    await b.refused('503 unavailable', 'GET', '/health');
+    assert.deepEqual((await b.get('/health')).away, ['files']);
     assert.equal((await checkIn(salma)).venue.id, venue.id);
   });
 });

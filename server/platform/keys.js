@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { MINUTE } from '../../rules/limits.js';
 import { newKey } from './cipher.js';
@@ -16,13 +17,19 @@ const doomDue = statement((q, $) =>
     .where('destroy_at', '<=', $.now)
     .returning('id'),
 );
+const findDestroyed = statement((q, $) =>
+  q
+    .selectFrom(sql`unnest(cast(${$.ids} as text[]))`.as('remembered'))
+    .select('remembered as id')
+    .where(sql`not exists (select 1 from key_deadlines where id = remembered and doomed = 0)`),
+);
 
 /**
  * One key per conversation, kept outside the database, because deleting a row does not erase it.
  * The database holds only each key's deadline, written before the key, so no crash can leave a key without one.
  */
 export function createKeyring({ db, store, live }) {
-  // The time limit clears a key from an instance that missed the announcement of its end.
+  // The time limit clears a key even from an instance that can reach neither Redis nor the database.
   const remembered = new LRUCache({
     max: 20_000,
     ttl: 2 * MINUTE,
@@ -43,6 +50,11 @@ export function createKeyring({ db, store, live }) {
 
     /** The key, or undefined once it is destroyed. */
     get: (id) => remembered.fetch(id),
+
+    /** Forgets the keys whose destruction this instance was not told of. PostgreSQL only. */
+    async forgetDestroyed() {
+      for (const { id } of await db.all(findDestroyed, { ids: [...remembered.keys()] })) remembered.delete(id);
+    },
 
     /** Moves a key's deadline; null means until further notice. False if its destruction has begun. */
     keepUntil: async (tx, id, destroyAt) => (await tx.run(moveDeadline, { id, destroyAt })) === 1,

@@ -28,6 +28,16 @@ export async function serveMetrics(hena, http) {
     return Math.max(0, now - (deadline ?? now)) / SECOND;
   });
 
+  new Gauge({
+    name: 'hena_service_up',
+    help: 'Whether this instance reaches the database, the file store and Redis',
+    labelNames: ['service'],
+    registers,
+    async collect() {
+      for (const [service, up] of Object.entries(await hena.health.probe())) this.set({ service }, Number(up));
+    },
+  });
+
   const durations = new Histogram({
     name: 'hena_request_seconds',
     help: 'Time taken to answer a request',

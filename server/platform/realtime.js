@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { Server } from 'socket.io';
+import { SECOND } from '../../rules/limits.js';
 
 const LANGUAGES = ['en', 'ar'];
 
@@ -9,9 +10,18 @@ const wallRoom = (venueId) => `wall:${venueId}`;
 const wallRoomIn = (venueId, language) => `wall:${venueId}:${language}`;
 const wallRooms = (venueId) => [wallRoom(venueId), ...LANGUAGES.map((language) => wallRoomIn(venueId, language))];
 
+/** The venues whose walls a socket hears. */
+export const wallsOf = (socket) => [...socket.rooms].flatMap((room) => /^wall:([^:]+)$/.exec(room)?.[1] ?? []);
+
 /** Everything that the server says over sockets, to users and to its other instances. */
 export function createRealtime({ shared = false } = {}) {
-  const io = new Server({ serveClient: false, maxHttpBufferSize: 4096 });
+  const io = new Server({
+    serveClient: false,
+    // A long-polling session would need sticky routing, and anyone could open thousands without holding a connection.
+    transports: ['websocket'],
+    connectTimeout: 15 * SECOND,
+    maxHttpBufferSize: 4096,
+  });
   const announcements = new EventEmitter();
   let linked = true;
 
@@ -23,20 +33,30 @@ export function createRealtime({ shared = false } = {}) {
     hear(topic, data);
   }
 
+  const local = {
+    leaveWall(userId, venueId) {
+      const theirs = io.local.in(userRoom(userId));
+      theirs.socketsLeave(wallRooms(venueId));
+      theirs.emit('wall:left', { venue_id: venueId });
+    },
+    disconnect(room) {
+      io.local.to(room).emit('account:changed', {});
+      io.local.in(room).disconnectSockets(true);
+    },
+    /** Clients take this for a lost connection: they reconnect and fetch what they missed. */
+    dropSockets: () => io.sockets.sockets.forEach((socket) => socket.conn.close(true)),
+  };
+
   // Announced, because the Redis adapter's own commands reach even local sockets only after a trip through Redis.
-  announcements.on('sockets:leave', ({ userId, venueId }) => {
-    const theirs = io.local.in(userRoom(userId));
-    theirs.socketsLeave(wallRooms(venueId));
-    theirs.emit('wall:left', { venue_id: venueId });
-  });
-  announcements.on('sockets:disconnect', (room) => {
-    io.local.to(room).emit('account:changed', {});
-    io.local.in(room).disconnectSockets(true);
-  });
-  announcements.on('sockets:reset', () => io.sockets.sockets.forEach((socket) => socket.conn.close(true)));
+  announcements.on('sockets:leave', ({ userId, venueId }) => local.leaveWall(userId, venueId));
+  announcements.on('sockets:disconnect', local.disconnect);
+  announcements.on('sockets:reset', local.dropSockets);
 
   return {
     io,
+
+    /** Acts on this instance's sockets only. */
+    local,
 
     toUser: (userId, event, payload = {}) => io.to(userRoom(userId)).emit(event, payload),
 

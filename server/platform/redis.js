@@ -15,11 +15,16 @@ const OPTIONS = {
   // Subscribing is done below, where we can tell when it has taken effect.
   autoResubscribe: false,
   commandTimeout: 3 * SECOND,
-  socketTimeout: 5 * SECOND,
   retryStrategy: (attempt) => Math.min(attempt * 100, SECOND),
 };
 
-/** Links `live` to the other instances. Resolves to `{ client, close }` once it hears them. */
+/** The library's own `socketTimeout` outlives the connection that it was set for, and would drop the next one. */
+function dropIfSilent(connection) {
+  const { status, stream } = connection;
+  if (status === 'ready') connection.ping().catch(() => stream.destroy());
+}
+
+/** Links `live` to the other instances. Resolves to `{ client, check, close }` once it hears them. */
 export async function joinInstances(url, live, log) {
   const client = new Redis(url, OPTIONS);
   const listener = new Redis(url, OPTIONS);
@@ -60,8 +65,12 @@ export async function joinInstances(url, live, log) {
   listener.on('close', () => (subscribed = false));
   listener.on('ready', () => subscribe().then(review, () => listener.disconnect(true)));
   for (const connection of both) connection.on('close', review).on('ready', review);
-  // A link that has gone silent is noticed only when something is sent over it.
-  const pings = setInterval(() => both.forEach((connection) => connection.ping().catch(ignore)), PING_EVERY).unref();
+  const pings = setInterval(() => both.forEach(dropIfSilent), PING_EVERY).unref();
+
+  async function check() {
+    await client.ping();
+    if (!subscribed) throw new Outage('not subscribed to Redis');
+  }
 
   async function close() {
     clearInterval(pings);
@@ -71,5 +80,5 @@ export async function joinInstances(url, live, log) {
     both.forEach((connection) => connection.disconnect());
   }
 
-  return { client, close };
+  return { client, check, close };
 }
