@@ -13,7 +13,7 @@ module.exports = {
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
-    setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+    setupFilesAfterEnv: ['hermes', 'renders', 'setup', 'layout'].map((name) => `<rootDir>/testing/${name}.js`),
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
   })),
 };

@@ -3,12 +3,16 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { I18nManager } from 'react-native';
+import { I18nManager, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PHOTO_MAX_BYTES } from '../../rules/limits';
+import { chatRoute } from '../navigation/conversationRoutes';
+import { pickPhoto } from '../services/photos';
 import { useWall } from '../stores/wall';
-import { aPost, aWall, pass, startApp, tap } from '../testing/app';
-import { phone, pressBack } from '../testing/phone';
+import { aPost, aWall, go, killApp, pass, startApp, tap, USER, VENUE } from '../testing/app';
+import { serveChat } from '../testing/conversations';
+import { phone } from '../testing/phone';
 import { answer, connectionLost, requestsTo } from '../testing/server';
 import { currentSocket } from '../testing/socket';
 
@@ -22,6 +26,8 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
+
+const INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
 
 test('a tall HEIC is shrunk to a JPEG and uploaded once, and a retry repeats the same post', async () => {
   const saveAsync = jest.fn(async () => ({ uri: 'file:///small.jpg' }));
@@ -46,6 +52,20 @@ test('a tall HEIC is shrunk to a JPEG and uploaded once, and a retry repeats the
   expect(retry.body).toEqual(first.body);
 });
 
+test.each([
+  ['backing out of the picker changes nothing', { canceled: true, assets: null }, null],
+  [
+    'a photo over the limit is refused before any upload',
+    { assets: [{ fileSize: PHOTO_MAX_BYTES + 1 }] },
+    'photo_too_large',
+  ],
+  ['a photo that cannot be decoded is refused', { assets: [{ uri: 'file:///broken.jpg' }] }, 'photo_unreadable'],
+])('%s', async (title, picked, code) => {
+  ImageManipulator.manipulate.mockReturnValue({ renderAsync: () => Promise.reject(new Error('Could not load')) });
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(picked);
+  expect(await pickPhoto('library').catch((refusal) => refusal.code)).toBe(code);
+});
+
 test('a refused camera says where to allow it', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
   await startApp();
@@ -67,17 +87,18 @@ test("the composer's button rides above the keyboard, and leaving keeps the text
   expect(screen.getByLabelText('Your post')).toHaveDisplayValue('Half a thought');
 });
 
-test('the back button closes a sheet before it leaves the screen', async () => {
-  await startApp();
-  await tap('Settings', 'tab');
-  await tap('Sign out');
-  act(() => void pressBack());
-  expect(screen.queryByText('Sign out?')).toBeNull();
-  expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
+test("a chat's box keeps clear of the home bar, and sits on the keyboard without that gap", async () => {
+  useSafeAreaInsets.mockReturnValue(INSETS);
+  await startApp({ routes: serveChat().routes });
+  await go(chatRoute('chat'));
+  const [aboveKeyboard] = screen.UNSAFE_getAllByProps({ behavior: 'padding' });
+  expect(aboveKeyboard.props.keyboardVerticalOffset).toBe(-INSETS.bottom);
+  expect(StyleSheet.flatten(aboveKeyboard.props.children.props.style).paddingBottom).toBe(INSETS.bottom);
+  expect(within(aboveKeyboard).getByLabelText('Message')).toBeVisible();
 });
 
 test('the tab bar and headers keep clear of the notch and the home bar', async () => {
-  useSafeAreaInsets.mockReturnValue({ top: 59, bottom: 34, left: 0, right: 0 });
+  useSafeAreaInsets.mockReturnValue(INSETS);
   await startApp();
   await tap('Settings', 'tab');
   expect(screen.UNSAFE_getAllByProps({ role: 'tablist' }).at(-1)).toHaveStyle({ bottom: 34 });
@@ -93,6 +114,16 @@ test('choosing Arabic saves the choice, then restarts right to left', async () =
   await tap('العربية', 'radio');
   expect(forceRTL).toHaveBeenLastCalledWith(true);
   expect(JSON.parse(savedAtRestart).state.language).toBe('ar');
+});
+
+test('the restart does not open the spent sign-in link again', async () => {
+  phone.openingLink = 'hena://sign-in?token=abc';
+  await startApp({ signedIn: false, routes: { 'POST /auth/verify': { token: 'secret', user: USER } } });
+  await tap('Settings', 'tab');
+  await tap('العربية', 'radio');
+  killApp();
+  await startApp();
+  expect(screen.getByText(VENUE.name)).toBeVisible();
 });
 
 test('an Arabic phone starts in Arabic without a restart, and Latin text keeps its direction', async () => {

@@ -30,6 +30,24 @@ test('the token goes to the keychain alone, travels as a bearer header, and surv
   expect(currentSocket().options.extraHeaders.Authorization).toBe('Bearer fresh-secret');
 });
 
+test('a keystore that refuses costs only the next start its sign-in', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  Object.assign(phone, { keystoreBroken: true, openingLink: 'hena://sign-in?token=abc' });
+  await startApp({ signedIn: false, routes });
+  expect(screen.getByText(VENUE.name)).toBeVisible();
+  expect(warn.mock.calls).toEqual([[expect.stringContaining('keystore')]]);
+  warn.mockRestore();
+});
+
+test('a link that starts the app while the stored account is still being fetched is not lost', async () => {
+  phone.openingLink = 'hena://sign-in?token=abc';
+  let deliver;
+  await startApp({ routes: { 'GET /me': () => new Promise((resolve) => (deliver = resolve)) } });
+  deliver({ user: USER });
+  await pass(100);
+  expect(screen.getByText(/Continuing signs that account out/)).toBeVisible();
+});
+
 test("someone else's link does not replace a signed-in account without a tap", async () => {
   await startApp({ routes });
   act(() => tapLink('hena://sign-in?token=abc'));

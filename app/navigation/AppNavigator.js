@@ -7,14 +7,21 @@ import Layers from '../components/Layers';
 import { useDirection } from '../hooks/useDirection';
 import { useLook } from '../hooks/useLook';
 import { useServerLink } from '../hooks/useServerLink';
+import { hideFromAppSwitcher } from '../services/appSwitcher';
 import { incomingLinks } from '../services/links';
 import { closeOverlays } from '../stores/overlays';
 import { stageOf, useSession } from '../stores/session';
 import ConnectingView from '../views/ConnectingView';
+import { showsConversationText } from './conversationRoutes';
 import { navigationRef } from './navigationRef';
 import { linkConfigFor, screensFor } from './screens';
 
 const Stack = createNativeStackNavigator();
+
+function onScreenShown() {
+  closeOverlays();
+  hideFromAppSwitcher(showsConversationText(navigationRef.getCurrentRoute()?.name));
+}
 
 export default function AppNavigator() {
   const { t } = useTranslation();
@@ -39,7 +46,8 @@ export default function AppNavigator() {
       theme={theme}
       direction={direction}
       documentTitle={{ formatter: () => t('common.appName') }}
-      onStateChange={closeOverlays}
+      onReady={onScreenShown}
+      onStateChange={onScreenShown}
     >
       <Layers>
         <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import { clearInitialURL } from 'expo-linking';
 import { I18nManager } from 'react-native';
 import { directionOf } from '../locales';
 
@@ -10,5 +11,8 @@ export async function applyDirection(language, { restart }) {
   const rtl = directionOf(language) === 'rtl';
   I18nManager.allowRTL(rtl);
   I18nManager.forceRTL(rtl);
-  if (restart && I18nManager.isRTL !== rtl) await reloadAppAsync('The language changed direction');
+  if (!restart || I18nManager.isRTL === rtl) return;
+  // The native side keeps the last link through a restart, which would open a spent sign-in link again.
+  clearInitialURL();
+  await reloadAppAsync('The language changed direction');
 }

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { SECOND } from '../../rules/limits';
 
 // A read can hang for ever on Android and in browsers.
@@ -7,10 +8,15 @@ export const FIX_TIMEOUT = 20 * SECOND;
 // `maximumAge` is the browser's option, without which it repeats its first fix.
 const READ_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false, maximumAge: 0 };
 
+// Safari goes on saying that it has not asked, also after a yes.
+let browserSaidYes = false;
+
 /** What stands between the app and a precise fix: 'ask', 'denied', 'off' or 'approximate'. Null if nothing does. */
 export async function locationObstacle() {
-  const { status, ios, android } = await Location.getForegroundPermissionsAsync();
-  if (status === 'undetermined') return 'ask';
+  const { status, canAskAgain, ios, android } = await Location.getForegroundPermissionsAsync();
+  if (status === 'undetermined') return browserSaidYes ? null : 'ask';
+  // Android reports a lapsed "Only this time" as denied.
+  if (android && status === 'denied' && canAskAgain) return 'ask';
   // With location switched off for the whole phone, iOS reports the app's permission as denied.
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
   if (status !== 'granted') return 'denied';
@@ -18,7 +24,11 @@ export async function locationObstacle() {
 }
 
 /** Shows the system's question, if it may still be asked. Resolves to whether the answer was yes. */
-export const askForLocation = async () => (await Location.requestForegroundPermissionsAsync()).status === 'granted';
+export async function askForLocation() {
+  const granted = (await Location.requestForegroundPermissionsAsync()).status === 'granted';
+  browserSaidYes = granted && Platform.OS === 'web';
+  return granted;
+}
 
 /** `{ lat, lng, accuracy, mocked }`, or null if no fix came. */
 export function readFix() {

@@ -1,23 +1,13 @@
+import { NativeModules } from 'react-native';
 import { t } from '../locales';
 import { serverNow } from './clock';
 
 const CHANNEL = 'conversations';
 
-let library;
-
-// Notifee throws on import where its native half is missing, as in Expo Go. Banners still work there.
-function load() {
-  try {
-    return require('@notifee/react-native');
-  } catch (error) {
-    console.warn(`Notifications are off: ${error.message}`);
-    return null;
-  }
-}
-
 async function withNotifee(work) {
-  if (library === undefined) library = load();
-  if (!library) return;
+  // Notifee throws on import without its native half, as in Expo Go. Metro treats that as fatal, even inside a `try`.
+  if (!NativeModules.NotifeeApiModule) return;
+  const library = require('@notifee/react-native');
   try {
     await work(library.default, library);
   } catch (error) {

@@ -1,15 +1,16 @@
 import notifee from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { HOUR } from '../../rules/limits';
+import { HOUR, SECOND } from '../../rules/limits';
 import App from '../App';
+import { navigationRef } from '../navigation/navigationRef';
 import { setBearer } from '../services/api';
 import { serverAnswered } from '../services/network';
 import { clearAccountStores } from '../stores/accountStore';
 import { dismissNotice } from '../stores/notice';
 import { usePreferences } from '../stores/preferences';
 import { useSession } from '../stores/session';
-import { phone } from './phone';
+import { phone, setAppState } from './phone';
 import { answer } from './server';
 
 export const USER = {
@@ -54,6 +55,18 @@ export const pass = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsyn
 export async function tap(name, role = 'button') {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
   await pass();
+}
+
+export async function go(route) {
+  await act(async () => navigationRef.navigate(...route));
+  await pass(SECOND);
+}
+
+export async function returnToApp(whileAway = () => {}) {
+  act(() => setAppState('background'));
+  await whileAway();
+  act(() => setAppState('active'));
+  await pass(50);
 }
 
 let running = null;

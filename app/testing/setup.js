@@ -9,6 +9,10 @@ jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
+// Metro bundles the source. The compiled copy that Jest would pick hides its worklets from Babel.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
@@ -23,6 +27,7 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-location', () => require('./phone').location);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
+jest.mock('expo-screen-capture', () => require('./phone').screenCapture);
 jest.mock('expo-linking', () => require('./phone').linking);
 jest.mock('expo-localization', () => require('./phone').localization);
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));

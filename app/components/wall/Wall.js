@@ -2,7 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../../constants/look';
 import { useAction } from '../../hooks/useAction';
@@ -32,6 +32,49 @@ function NoPosts() {
   return <EmptyState compact icon="create-outline" title={t('wall.empty.title')} message={t('wall.empty.message')} />;
 }
 
+function WallFoot({ refusal, onRetry }) {
+  const tabBarSpace = useTabBarSpace();
+  const online = useOnline();
+  const hasOlder = useWall((wall) => Boolean(wall.next));
+  return (
+    <View style={{ paddingBottom: tabBarSpace + POST_BUTTON_SPACE }}>
+      {hasOlder && online && <Loading refusal={refusal} onRetry={onRetry} />}
+    </View>
+  );
+}
+
+// The same element each time, so that a change to the posts does not draw it again.
+const TOP = <WallTop />;
+
+function Posts() {
+  const styles = useThemed();
+  const posts = useWall((wall) => wall.posts);
+  const older = useAction(loadOlderPosts);
+  const [reading, setReading] = useState(false);
+  const list = useRef(null);
+  useScrollToTop(list);
+  useEffect(() => onPosted(() => list.current?.scrollToOffset({ offset: 0, animated: false })), []);
+  return (
+    <LegendList
+      ref={list}
+      data={posts}
+      keyExtractor={keyOf}
+      renderItem={renderPost}
+      estimatedItemSize={150}
+      drawDistance={600}
+      recycleItems
+      maintainVisibleContentPosition={reading}
+      onScroll={({ nativeEvent }) => setReading(nativeEvent.contentOffset.y > READING_OFFSET)}
+      onEndReached={() => older.run()}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={TOP}
+      ListEmptyComponent={NoPosts}
+      ListFooterComponent={<WallFoot refusal={older.refusal} onRetry={older.run} />}
+      style={styles.wall}
+    />
+  );
+}
+
 export default function Wall() {
   const { t } = useTranslation();
   const styles = useThemed();
@@ -39,13 +82,6 @@ export default function Wall() {
   const { top } = useSafeAreaInsets();
   const tabBarSpace = useTabBarSpace();
   const online = useOnline();
-  const posts = useWall((wall) => wall.posts);
-  const hasOlder = useWall((wall) => Boolean(wall.next));
-  const older = useAction(loadOlderPosts);
-  const [reading, setReading] = useState(false);
-  const list = useRef(null);
-  useScrollToTop(list);
-  useEffect(() => onPosted(() => list.current?.scrollToOffset({ offset: 0, animated: false })), []);
 
   const compose = () => {
     const { text, photo } = useDraft.getState();
@@ -57,34 +93,14 @@ export default function Wall() {
     <View style={styles.wall}>
       <View style={[styles.statusBar, { height: top }]} />
       {!online && (
-        <View role="alert">
+        <View role="alert" style={[styles.overSky, { top }]}>
           <Note icon="cloud-offline-outline" style={styles.offline}>
             {t('wall.offline')}
           </Note>
         </View>
       )}
       <View testID="wall" style={[styles.wall, !online && styles.greyed]}>
-        <LegendList
-          ref={list}
-          data={posts}
-          keyExtractor={keyOf}
-          renderItem={renderPost}
-          estimatedItemSize={150}
-          drawDistance={600}
-          recycleItems
-          maintainVisibleContentPosition={reading}
-          onScroll={({ nativeEvent }) => setReading(nativeEvent.contentOffset.y > READING_OFFSET)}
-          onEndReached={() => older.run()}
-          onEndReachedThreshold={2}
-          ListHeaderComponent={WallTop}
-          ListEmptyComponent={NoPosts}
-          ListFooterComponent={
-            <View style={{ paddingBottom: tabBarSpace + POST_BUTTON_SPACE }}>
-              {hasOlder && online && <Loading refusal={older.refusal} onRetry={older.run} />}
-            </View>
-          }
-          style={styles.wall}
-        />
+        <Posts />
       </View>
       <View style={[styles.post, { bottom: tabBarSpace }]}>
         <Button icon="create-outline" label={t('wall.post')} disabled={!online} onPress={compose} />
@@ -96,8 +112,17 @@ export default function Wall() {
 const useThemed = themed(({ colors, floating }) => ({
   wall: { flex: 1 },
   statusBar: { backgroundColor: colors.sky[0] },
+  // Out of the flow, so that a flaky connection does not make the wall jump.
+  overSky: { position: 'absolute', start: 0, end: 0, zIndex: 1 },
   offline: { paddingHorizontal: SPACE.lg, borderRadius: 0 },
   // iOS has no grayscale filter, so the fading carries it there.
-  greyed: { filter: 'grayscale(1)', opacity: 0.75 },
-  post: { ...floating, position: 'absolute', end: SPACE.lg, borderRadius: RADIUS.xl, backgroundColor: colors.card },
+  greyed: Platform.OS === 'ios' ? { opacity: 0.75 } : { filter: 'grayscale(1)' },
+  post: {
+    ...floating,
+    position: 'absolute',
+    end: SPACE.lg,
+    padding: 3,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.ground,
+  },
 }));

@@ -3,31 +3,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CHAT_LIFE, SECOND } from '../../../rules/limits';
 import { INBOX, lineRoute } from '../../navigation/conversationRoutes';
 import { navigationRef } from '../../navigation/navigationRef';
-import { pass, startApp, tap } from '../../testing/app';
+import { go, pass, startApp, tap } from '../../testing/app';
 import { lineFromOmar, OMAR, serveChat } from '../../testing/conversations';
 import { requestsTo } from '../../testing/server';
 import { currentSocket } from '../../testing/socket';
 import { EMPTY_INBOX } from '../../utils/inboxChanges';
 
-// Metro bundles the source. The compiled copy that Jest would pick hides its worklets from Babel.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
-const LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } }, persist() {} };
-
-/** Lists and decks draw nothing until they have been measured. */
-async function measure() {
-  await pass(SECOND);
-  const sized = screen.root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout);
-  await act(async () => sized.forEach(({ props }) => props.onLayout(LAYOUT)));
-  await pass(SECOND);
-}
-
 async function open(route, routes) {
   await startApp({ routes });
-  await act(async () => navigationRef.navigate(...route));
-  await measure();
+  await go(route);
 }
 
 // First, because the app asks what started it only once.
@@ -35,7 +19,7 @@ test('a notification starts the app in its chat, which takes a message and is er
   notifee.getInitialNotification.mockResolvedValueOnce({ notification: { data: { kind: 'message', id: 'chat' } } });
   const server = serveChat();
   await startApp({ routes: server.routes });
-  await measure();
+  await pass(SECOND);
   expect(screen.getByLabelText('Omar: Which building are you sketching?')).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Message'), '  The green one ');
