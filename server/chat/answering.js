@@ -42,7 +42,9 @@ export async function answerOpener(hena, viewer, id, body) {
     await insertMessage(tx, { ...answer, seq: 2, sealed: seal(key, text), sent_at: now });
     return { chatId: answer.chat_id };
   });
-  return {
-    chat: await (repeated ? readChat(hena, viewer.id, chatId) : announceChat(hena, chatId, viewer.id, senderId)),
-  };
+  if (!repeated) return { chat: await announceChat(hena, chatId, viewer.id, senderId) };
+  const chat = await readChat(hena, viewer.id, chatId);
+  // The first try may have died before it told anyone.
+  hena.live.toUser(senderId, 'inbox:changed');
+  return { chat };
 }

@@ -14,7 +14,7 @@ const insert = statement((q, $) => q.insertInto('messages').values(slots($, 'cha
 const findRepeat = statement((q, $) =>
   q
     .selectFrom('messages')
-    .select(COLUMNS)
+    .select([...COLUMNS, reportedBy($.other_id, 'messages.id').as('covered')])
     .where('chat_id', '=', $.chat_id)
     .where('sender_id', '=', $.sender_id)
     .where('client_id', '=', $.client_id),
@@ -68,28 +68,31 @@ export async function sendMessage(hena, viewer, chatId, body) {
   };
 
   // The lock on both people gives the messages one order, and puts a block wholly before or after this one.
-  const { repeat, silenced } = await hena.db.transaction([viewer.id, chat.other_id], async (tx) => {
+  const { stored, isNews } = await hena.db.transaction([viewer.id, chat.other_id], async (tx) => {
     message.sent_at = hena.clock.now();
     const standing = await tx.one(findStanding, message);
     if (!standing) throw new Refusal('chat_gone');
-    if (standing.repeated) return { repeat: await findRepeatedMessage(tx, message) };
+    if (standing.repeated) {
+      // The first try may have died before it told anyone, and only a later message would show the gap.
+      const repeat = await findRepeatedMessage(tx, { ...message, other_id: chat.other_id });
+      return { stored: repeat, isNews: !standing.silenced && repeat.seq === standing.last_seq && !repeat.covered };
+    }
 
     message.seq = standing.last_seq + 1;
     await tx.run(insert, message);
     if (chat.hidden) await tx.run(bringBack, { chatId, userId: viewer.id, seq: standing.last_seq });
-    return standing;
+    return { stored: Object.assign(message, { text }), isNews: !standing.silenced };
   });
-  if (repeat) return { message: presentMessage(repeat, key, viewer.id) };
 
-  message.text = text;
-  const mine = presentMessage(message, key, viewer.id);
-  hena.live.toUser(viewer.id, 'chat:message', { chat_id: chatId, message: mine });
-  if (chat.hidden) hena.live.toUser(viewer.id, 'inbox:changed');
-  if (!silenced)
-    hena.live.toUser(chat.other_id, 'chat:message', {
-      chat_id: chatId,
-      message: presentMessage(message, key, chat.other_id),
-    });
+  const mine = presentMessage(stored, key, viewer.id);
+  if (stored === message) {
+    hena.live.toUser(viewer.id, 'chat:message', { chat_id: chatId, message: mine });
+    if (chat.hidden) hena.live.toUser(viewer.id, 'inbox:changed');
+  }
+  if (isNews) {
+    const theirs = presentMessage(stored, key, chat.other_id);
+    hena.live.toUser(chat.other_id, 'chat:message', { chat_id: chatId, message: theirs });
+  }
   return { message: mine };
 }
 

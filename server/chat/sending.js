@@ -96,9 +96,10 @@ export async function sendOpener(hena, viewer, body) {
       return late;
     });
   }
-  if (!repeat) {
-    hena.live.toUser(line.to_id, 'opener:new', { opener: await readOpener(hena, line.to_id, line.id) });
-    hena.live.toUser(viewer.id, 'inbox:changed');
-  }
-  return { opener: await readOpener(hena, viewer.id, (repeat ?? line).id) };
+  const opener = await readOpener(hena, viewer.id, (repeat ?? line).id);
+  // The first try may have died before it told anyone. A retry only has the inbox fetched, so it cannot ring a phone.
+  if (repeat) hena.live.toUser(opener.person.id, 'inbox:changed');
+  else hena.live.toUser(line.to_id, 'opener:new', { opener: await readOpener(hena, line.to_id, line.id) });
+  hena.live.toUser(viewer.id, 'inbox:changed');
+  return { opener };
 }

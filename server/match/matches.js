@@ -4,7 +4,7 @@ import { CHAT_LIFE } from '../../rules/limits.js';
 import { announceChat, createChat, readChat } from '../chat/chats.js';
 import { announceEnded, endConversations, endLines } from '../chat/ending.js';
 import { insertMessage, sendMessage } from '../chat/messages.js';
-import { unfollow } from '../people/follows.js';
+import { removeFollow } from '../people/follows.js';
 import { personColumns, presentPerson } from '../people/present.js';
 import { findRelation } from '../people/relation.js';
 import { seal } from '../platform/cipher.js';
@@ -67,7 +67,7 @@ export async function separate(tx, userId, otherId) {
   for (const side of bothWays(userId, otherId)) {
     await tx.run(deleteSide, side);
     await tx.run(deleteLike, side);
-    await unfollow(tx, side.a, side.b);
+    await removeFollow(tx, side.a, side.b);
   }
   return endConversations(tx, userId, otherId);
 }
@@ -112,6 +112,8 @@ export async function writeToMatch(hena, viewer, id, body) {
 
   if (!opened) {
     const { message } = await sendMessage(hena, viewer, chatId, body);
+    // Only a retry is the first message, and the first try may have died before it told anyone.
+    if (message.seq === 1) hena.live.toUser(otherId, 'inbox:changed');
     return { chat: await readChat(hena, viewer.id, chatId), message };
   }
   const chat = await announceChat(hena, chatId, viewer.id, otherId);

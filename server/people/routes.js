@@ -6,7 +6,7 @@ export const peopleRoutes = [
   route('GET /venues/:id/people', {}, (hena, { viewer, params }) => readDeck(hena, viewer, params.id)),
   route('GET /venues/:id/faces', {}, (hena, { viewer, params }) => readFaces(hena, viewer, params.id)),
   route('PUT /follows/:user_id', { limit: 'taps' }, (hena, { viewer, params }) => follow(hena, viewer, params.user_id)),
-  route('DELETE /follows/:user_id', { limit: 'taps' }, ({ db }, { viewer, params }) =>
-    unfollow(db, viewer.id, params.user_id),
+  route('DELETE /follows/:user_id', { limit: 'taps' }, (hena, { viewer, params }) =>
+    unfollow(hena, viewer, params.user_id),
   ),
 ];

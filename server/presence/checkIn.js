@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { metresBetween } from '../../rules/geo.js';
-import { HERE_NOW_FOR, HOUR, WORST_ACCURACY_M } from '../../rules/limits.js';
+import { HERE_NOW_FOR, HOUR } from '../../rules/limits.js';
 import { slots, statement } from '../platform/database/statement.js';
 import { Refusal } from '../platform/refusal.js';
 import { presentVenue } from './access.js';
@@ -77,13 +77,8 @@ async function stay(hena, viewer, venue, fix) {
 /** Turns a location fix into presence. The coordinates go no further than this call. */
 export async function checkIn(hena, viewer, fix) {
   if (fix.mocked && !hena.config.demo) throw new Refusal('location_mocked');
-  if (fix.accuracy > WORST_ACCURACY_M) return { status: 'locating', venue: null };
-
-  const venue = hena.venues.venueAt(fix);
-  if (venue) {
-    await stay(hena, viewer, venue, fix);
-    return { status: 'venue', venue: presentVenue(venue) };
-  }
-  if (viewer.venue_id) await leave(hena, viewer.id);
-  return { status: 'none', venue: null };
+  const { status, venue } = hena.venues.resolve(fix);
+  if (venue) await stay(hena, viewer, venue, fix);
+  else if (status === 'none' && viewer.venue_id) await leave(hena, viewer.id);
+  return { status, venue: venue && presentVenue(venue) };
 }
