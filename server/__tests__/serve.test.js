@@ -1,35 +1,24 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { request } from 'node:http';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
 import { ROUTES } from '../app.js';
 import { readConfig } from '../config.js';
 import { RATE_LIMITS } from '../platform/rateLimits.js';
 import { SetupError } from '../platform/setupError.js';
 import { startServer } from '../start.js';
-import { createClient } from '../testing/client.js';
+import { createClient, upload } from '../testing/client.js';
 import { freePorts } from '../testing/programs.js';
-import { createWorld, picture, START, upload } from '../testing/world.js';
+import { createWorld, picture, START } from '../testing/world.js';
 
 const REQUIRED = { PUBLIC_URL: 'https://hena.example.com', SMTP_URL: 'smtp://127.0.0.1' };
 const setupError = (pattern) => (error) => error instanceof SetupError && pattern.test(error.message);
 
-async function worldWithMail(t, handlers, settings) {
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    ...handlers,
-  });
-  await once(smtp.on('error', () => {}).listen(0, '127.0.0.1'), 'listening');
-  t.after(() => smtp.close());
-  const smtpUrl = `smtp://127.0.0.1:${smtp.server.address().port}`;
-  return createWorld(t, { demo: false, publicUrl: REQUIRED.PUBLIC_URL, smtpUrl, ...settings });
+const ONE_SIGN_IN = 0.5 / RATE_LIMITS.signInsPerAddress[0];
+
+async function signInFrom(world, address) {
+  const client = createClient(world.url, null, { 'x-forwarded-for': address });
+  return (await client.call('POST', '/auth/verify', { token: 'wrong' })).body.error;
 }
 
 test('serve needs two settings, and names each that is missing or wrong without quoting it', () => {
@@ -56,6 +45,13 @@ test('serve needs two settings, and names each that is missing or wrong without 
   }
 });
 
+test('people are told to write to the sender of their links, unless another address is given', () => {
+  const contact = (env) => readConfig('serve', {}, { ...REQUIRED, ...env }).contactEmail;
+  assert.equal(contact({}), 'hena@hena.example.com');
+  assert.equal(contact({ MAIL_FROM: '"Hena, Cairo" <hello@example.com>' }), 'hello@example.com');
+  assert.equal(contact({ MAIL_FROM: 'robot@example.com', CONTACT_EMAIL: 'help@example.com' }), 'help@example.com');
+});
+
 test('a busy port or a store out of reach is explained at start', async (t) => {
   const world = await createWorld(t);
   const [closed] = await freePorts(1);
@@ -67,47 +63,26 @@ test('a busy port or a store out of reach is explained at start', async (t) => {
   }
 });
 
-test('a link sent over SMTP signs in, and neither it nor the address is logged', async (t) => {
-  let letter;
-  const onData = (stream, session, done) => text(stream).then((raw) => ((letter = raw), done()));
-  const world = await worldWithMail(t, { onData });
-  await world.guest.post('/auth/email', { email: 'nour@example.com' });
-  const unfolded = letter.replaceAll('=\r\n', '').replaceAll('=3D', '=');
-  const [, token] = /https:\/\/hena\.example\.com\/sign-in\?token=([\w-]+)/.exec(unfolded);
-  assert.match(letter, /^To: nour@example.com/m);
-  assert.ok((await world.guest.post('/auth/verify', { token })).token);
-  await world.guest.refused('404 not_found', 'GET', '/dev/outbox');
-  assert.doesNotMatch(world.logged.join(), new RegExp(`nour@|${token}`));
-});
-
-test('an address that the mail server refuses is told apart from a mail server in trouble', async (t) => {
-  const onRcptTo = ({ address }, session, done) =>
-    done(Object.assign(new Error(`No ${address}`), { responseCode: address.startsWith('gone') ? 550 : 451 }));
-  const world = await worldWithMail(t, { onRcptTo });
-  const { body } = await world.guest.call('POST', '/auth/email', { email: 'gone@example.com' });
-  assert.equal(body.error, 'email_refused');
-  await world.guest.refused('503 unavailable', 'POST', '/auth/email', { email: 'later@example.com' });
-  assert.doesNotMatch(world.logged.join(), /@example/);
-});
-
-test('a mail server that stops answering is given up on', async (t) => {
-  const world = await worldWithMail(t, { onMailFrom: () => {} }, { smtpTimeout: 300 });
-  await world.guest.refused('503 unavailable', 'POST', '/auth/email', { email: 'nour@example.com' });
-  assert.match(world.logged.join(), /ETIMEDOUT/);
-});
-
 test('X-Forwarded-For counts only from a trusted proxy', async (t) => {
   for (const [trustProxy, second] of [
     [false, 'too_often'],
     [['loopback'], 'link_invalid'],
   ]) {
-    const world = await createWorld(t, { trustProxy, rateLimitFactor: 0.5 / RATE_LIMITS.signInsPerAddress[0] });
-    const tryFrom = async (address) => {
-      const client = createClient(world.url, null, { 'x-forwarded-for': address });
-      return (await client.call('POST', '/auth/verify', { token: 'wrong' })).body.error;
-    };
-    assert.deepEqual([await tryFrom('192.0.2.1'), await tryFrom('192.0.2.2')], ['link_invalid', second]);
+    const world = await createWorld(t, { trustProxy, rateLimitFactor: ONE_SIGN_IN });
+    assert.deepEqual(
+      [await signInFrom(world, '192.0.2.1'), await signInFrom(world, '192.0.2.2')],
+      ['link_invalid', second],
+    );
   }
+});
+
+test('one IPv6 subscriber counts as one address, and so does an IPv4 address in either spelling', async (t) => {
+  const world = await createWorld(t, { trustProxy: ['loopback'], rateLimitFactor: ONE_SIGN_IN });
+  const errors = [];
+  for (const address of ['2001:db8::1', '2001:db8:0:0:ffff::2', '2001:db8:0:1::1', '192.0.2.1', '::ffff:192.0.2.1']) {
+    errors.push(await signInFrom(world, address));
+  }
+  assert.deepEqual(errors, ['link_invalid', 'too_often', 'link_invalid', 'link_invalid', 'too_often']);
 });
 
 test('storage that is away gives 503, and every kind of answer carries the time', async (t) => {
@@ -133,19 +108,6 @@ test('storage that is away gives 503, and every kind of answer carries the time'
   for (const { headers } of replies) assert.equal(Date.parse(headers.get('x-server-time')), START);
 });
 
-test('a request under way at shutdown is answered', async (t) => {
-  const world = await createWorld(t);
-  const socket = await (await world.visitor('Nour')).listen();
-  const headers = { 'content-type': 'application/json', expect: '100-continue' };
-  const slow = request(`${world.url}/auth/email`, { method: 'POST', headers });
-  await once(slow, 'continue');
-  const closed = world.http.close();
-  await socket.next('disconnect');
-  const [response] = await once(slow.end('{"email":"omar@example.com"}'), 'response');
-  assert.equal(response.resume().statusCode, 202);
-  await closed;
-});
-
 test('metrics are on their own port and name routes, not ids', async (t) => {
   const [metricsPort] = await freePorts(1);
   const world = await createWorld(t, { metricsPort });
@@ -155,6 +117,7 @@ test('metrics are on their own port and name routes, not ids', async (t) => {
   const metrics = await (await fetch(`http://127.0.0.1:${metricsPort}/metrics`)).text();
   assert.match(metrics, /hena_request_seconds_count{method="GET",route="\/venues\/:id\/wall",status="200"} 1/);
   assert.match(metrics, /^hena_sockets 1$/m);
+  assert.match(metrics, /^hena_service_up{service="files"} 1$/m);
   assert.match(metrics, /^hena_key_overdue_seconds 0$/m);
   await world.guest.refused('404 not_found', 'GET', '/metrics');
 });

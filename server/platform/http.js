@@ -1,22 +1,22 @@
 import { STATUS_CODES } from 'node:http';
 import Fastify from 'fastify';
-import { MINUTE, SECOND } from '../../rules/limits.js';
 import { iso } from './clock.js';
 import { asRefusal } from './errors.js';
 import { languageOf, Refusal } from './refusal.js';
 
 const BODY_LIMIT = 128 * 1024;
-// Long enough for a photo on a slow connection.
-const TIME_TO_SEND_REQUEST = 2 * MINUTE;
-const TIME_TO_FINISH_AT_SHUTDOWN = 10 * SECOND;
 const UNREADABLE_STATUSES = { ERR_HTTP_REQUEST_TIMEOUT: 408, HPE_HEADER_OVERFLOW: 431 };
 
-/** At shutdown, requests under way may finish, and each connection is closed as it falls idle. */
-function drainOnClose(http) {
+/** At shutdown, requests under way get `time` to finish, and each connection is closed as it falls idle. */
+function drainOnClose(http, time) {
+  const { server } = http;
+  // Node's `closeAllConnections` leaves out WebSockets, and one whose phone has lost its network never closes.
+  const open = new Set();
+  server.on('connection', (socket) => open.add(socket.once('close', () => open.delete(socket))));
+
   http.addHook('preClose', async () => {
-    const { server } = http;
     const idle = setInterval(() => server.closeIdleConnections(), 50).unref();
-    const overdue = setTimeout(() => server.closeAllConnections(), TIME_TO_FINISH_AT_SHUTDOWN).unref();
+    const overdue = setTimeout(() => open.forEach((socket) => socket.destroy()), time).unref();
     server.once('close', () => [idle, overdue].forEach(clearTimeout));
   });
 }
@@ -54,13 +54,14 @@ export function createHttp({ config, clock, log }) {
     // Coercion would turn a missing coordinate, sent as null, into 0.
     ajv: { customOptions: { coerceTypes: false, removeAdditional: false, allowUnionTypes: true } },
     trustProxy: config.trustProxy,
-    requestTimeout: TIME_TO_SEND_REQUEST,
+    requestTimeout: config.timeToSendRequest,
+    http: { headersTimeout: config.timeToSendRequest / 2, connectionsCheckingInterval: config.timeToSendRequest / 20 },
     // Storage stays open until the last connection has gone, so a late request can still be served.
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) => refuse(error, request, reply.headers(commonHeaders())),
     clientErrorHandler: refuseUnreadable,
   });
-  drainOnClose(http);
+  drainOnClose(http, config.timeToFinishAtShutdown);
 
   // Many clients label a request as JSON even when it has no body.
   const parseJson = http.getDefaultJsonParser('error', 'error');

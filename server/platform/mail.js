@@ -1,7 +1,11 @@
+import { once } from 'node:events';
 import nodemailer from 'nodemailer';
+import pLimit from 'p-limit';
 import { Refusal } from './refusal.js';
 
 const OUTBOX_SIZE = 2000;
+// Mail servers turn away a client that opens too many, as a crowd signing in together would.
+const CONNECTIONS_AT_ONCE = 20;
 
 function smtpTransport({ smtpUrl: url, smtpTimeout: timeout }) {
   const transport = nodemailer.createTransport({
@@ -11,15 +15,16 @@ function smtpTransport({ smtpUrl: url, smtpTimeout: timeout }) {
     greetingTimeout: timeout,
     socketTimeout: timeout,
   });
-  // Those limits are per step, and close the connection. This one is for the whole exchange.
-  const sendMail = (letter) =>
-    new Promise((resolve, reject) => {
-      const timer = setTimeout(reject, timeout, Object.assign(new Error('too slow'), { code: 'ETIMEDOUT' }));
-      transport
-        .sendMail(letter)
-        .then(resolve, reject)
-        .finally(() => clearTimeout(timer));
-    });
+  const inTurn = pLimit(CONNECTIONS_AT_ONCE);
+
+  // Those limits are per step, and close the connection. This one is for the whole exchange, with the wait for a turn.
+  function sendMail(letter) {
+    const deadline = AbortSignal.timeout(timeout);
+    const tooSlow = once(deadline, 'abort').then(() =>
+      Promise.reject(Object.assign(new Error('too slow'), { code: 'ETIMEDOUT' })),
+    );
+    return Promise.race([tooSlow, inTurn(() => (deadline.aborted ? tooSlow : transport.sendMail(letter)))]);
+  }
   return { sendMail };
 }
 

@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory, RateLimiterRedis } from 'rate-limiter-flexible';
 import { HOUR, MINUTE, SECOND } from '../../rules/limits.js';
 import { iso } from './clock.js';
@@ -17,6 +18,13 @@ export const RATE_LIMITS = {
   uploads: [60, HOUR],
   reports: [30, HOUR],
 };
+
+/** One IPv6 subscriber holds a whole /64, and could otherwise count as a new address at every request. */
+function subscriberAt(address) {
+  if (!ipaddr.isValid(address)) return address;
+  const parsed = ipaddr.process(address);
+  return parsed.kind() === 'ipv6' ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
+}
 
 function createLimiter(name, factor, redis) {
   const [count, window] = RATE_LIMITS[name];
@@ -43,8 +51,9 @@ export function createRateLimits({ config, clock, redis }) {
     // The library reads the system's time, so the key names the window on our clock.
     const window = RATE_LIMITS[name][1];
     const windowEnd = (Math.floor(clock.now() / window) + 1) * window;
+    const spender = name.endsWith('PerAddress') ? subscriberAt(who) : who;
     try {
-      await limiters[name].consume(`${who}:${windowEnd}`);
+      await limiters[name].consume(`${spender}:${windowEnd}`);
     } catch {
       throw new Refusal('too_often', { retry_at: iso(windowEnd) });
     }

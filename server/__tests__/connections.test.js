@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { test } from 'node:test';
+import { SECOND } from '../../rules/limits.js';
+import { createWorld } from '../testing/world.js';
+
+/** A request whose headers the server has read, and whose body is yet to be sent. */
+async function unfinishedRequest({ url }) {
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const slow = request(`${url}/auth/email`, { method: 'POST', headers });
+  await once(slow, 'continue');
+  return slow;
+}
+
+test('a request that is never finished gets 408', async (t) => {
+  const world = await createWorld(t, { timeToSendRequest: 2 * SECOND });
+  const [response] = await once(await unfinishedRequest(world), 'response');
+  assert.equal(response.resume().statusCode, 408);
+});
+
+test('a request under way at shutdown is answered', async (t) => {
+  const world = await createWorld(t);
+  const socket = await (await world.visitor('Nour')).listen();
+  const slow = await unfinishedRequest(world);
+  const closed = world.http.close();
+  await socket.next('disconnect');
+  const [response] = await once(slow.end('{"email":"omar@example.com"}'), 'response');
+  assert.equal(response.resume().statusCode, 202);
+  await closed;
+});
+
+// Left to itself, the WebSocket library would wait 30 seconds for the silent one.
+test(
+  'shutdown cuts off a stalled request and a WebSocket that has gone silent',
+  { timeout: 25 * SECOND },
+  async (t) => {
+    const world = await createWorld(t, { timeToFinishAtShutdown: 200 });
+    const headers = {
+      connection: 'upgrade',
+      upgrade: 'websocket',
+      'sec-websocket-version': 13,
+      'sec-websocket-key': Buffer.alloc(16).toString('base64'),
+    };
+    const upgrading = request(`${world.url}/socket.io/?EIO=4&transport=websocket`, { headers }).end();
+    const [, silent] = await once(upgrading, 'upgrade');
+    const slow = await unfinishedRequest(world);
+    const [[error]] = await Promise.all([once(slow, 'error'), once(silent.resume(), 'close'), world.http.close()]);
+    assert.equal(error.code, 'ECONNRESET');
+  },
+);
+
+test('long polling is refused', async (t) => {
+  const { guest } = await createWorld(t);
+  assert.equal((await guest.call('GET', '/socket.io/?EIO=4&transport=polling')).status, 400);
+});
