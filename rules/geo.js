@@ -15,3 +15,9 @@ export const offsetBy = ({ lat, lng }, east, north) => ({
   lat: lat + north / METRES_PER_DEGREE,
   lng: lng + east / (METRES_PER_DEGREE * Math.cos(radians(lat))),
 });
+
+/** The inverse of `offsetBy`: how many metres `east` and `north` of `origin` a point lies. */
+export const offsetFrom = (origin, { lat, lng }) => ({
+  east: (lng - origin.lng) * METRES_PER_DEGREE * Math.cos(radians(origin.lat)),
+  north: (lat - origin.lat) * METRES_PER_DEGREE,
+});

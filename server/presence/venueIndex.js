@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import { metresBetween, offsetBy } from '../../rules/geo.js';
+import { WORST_ACCURACY_M } from '../../rules/limits.js';
 
 function boxesAround(venues) {
   const boxes = new Flatbush(venues.length);
@@ -30,5 +31,12 @@ export function indexVenues(venues) {
     return nearest;
   }
 
-  return { venueAt, get: (id) => byId.get(id) };
+  /** The venue rule: what a fix `{ lat, lng, accuracy }` is answered. */
+  function resolve(fix) {
+    if (fix.accuracy > WORST_ACCURACY_M) return { status: 'locating', venue: null };
+    const venue = venueAt(fix) ?? null;
+    return { status: venue ? 'venue' : 'none', venue };
+  }
+
+  return { venueAt, resolve, get: (id) => byId.get(id) };
 }
