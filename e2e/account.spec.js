@@ -66,6 +66,9 @@ test('loading the mailed link spends nothing, a tap signs in, and a second use s
 
 test('an unreachable server leaves the address typed and offers a retry', async ({ phone }) => {
   const page = await phone();
+  await page.route('**/config', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { demo: false } }),
+  );
   await page.goto('/');
   await page.route('**/auth/email', (route) => route.abort(), { times: 1 });
   await page.getByLabel('Email', { exact: true }).fill('salma@example.com');
@@ -97,7 +100,7 @@ test('Settings saves a photo and a line that others see, and remembers language 
   await button(page, 'Add a photo').click();
   await choosePhoto(page, await picture(400, 400));
   await expect(button(page, 'Change the photo')).toBeVisible();
-  await page.getByLabel('Your line').fill('Ask me about maps');
+  await page.getByLabel('A line about you').fill('Ask me about maps');
   await button(page, 'Save').click();
   await expect(page.getByText('Your line is saved.')).toBeVisible();
   const { people } = await omar.api('GET', `/venues/${venue.id}/people`);

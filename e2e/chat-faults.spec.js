@@ -7,9 +7,7 @@ import { createClient } from './support/client.js';
 import {
   ANSWER,
   bubble,
-  button,
   expectTranscript,
-  heading,
   LINE,
   oneInChat,
   openChatRow,
@@ -21,6 +19,7 @@ import {
 import { expect, test } from './support/fixtures.js';
 import { launchHena } from './support/server.js';
 import { longPress } from './support/touch.js';
+import { button, heading } from './support/wall.js';
 
 const MESSAGES = '**/chats/*/messages';
 
@@ -45,7 +44,7 @@ test('a send whose reply is lost fails, and its retry neither doubles it nor fai
   await expect(bubble(page, 'Only once')).toContainText('Not sent');
   await page.unroute(MESSAGES);
   await button(page, 'Not sent, tap to retry: Only once').click();
-  await expect(bubble(page, 'Only once')).toContainText(/\d:\d\d [ap]m/);
+  await expect(bubble(page, 'Only once')).toContainText(/\d:\d\d\s[ap]m/);
   await expectTranscript(page, [LINE, ANSWER, 'Only once']);
   expect(await chat.stored()).toEqual([LINE, ANSWER, 'Only once']);
 });
@@ -128,7 +127,7 @@ const restartable = test.extend({
 restartable('after the server restarts, the chat catches up and goes on hearing', async ({ visitor, hena }) => {
   const { page, omar, chat } = await oneInChat(visitor, hena);
   await hena.kill();
-  await expect(page.getByText('Your draft is kept.')).toBeVisible();
+  await expect(page.getByText("You're offline").filter({ visible: true })).toBeVisible();
   await hena.start();
 
   await chat.say(omar, 'While you were away');

@@ -2,10 +2,8 @@ import { CHAT_LIFE, MINUTE } from '../rules/limits.js';
 import {
   ANSWER,
   bubble,
-  button,
   composer,
   expectTranscript,
-  heading,
   LINE,
   oneInChat,
   row,
@@ -13,6 +11,7 @@ import {
   type,
 } from './support/conversations.js';
 import { expect, OUTSIDE, test } from './support/fixtures.js';
+import { button, heading } from './support/wall.js';
 
 test('two people chat, each bubble in its own direction, and Back and reload keep their places', async ({
   visitor,
@@ -58,7 +57,7 @@ test('check 12: a block ends the open chat and hides both people from each other
   }
 });
 
-test('a reported message shows only as reported, and an ended chat can still be reported', async ({
+test('a reported message shows only as reported and ends the nudge to meet, and an ended chat can still be reported', async ({
   visitor,
   hena,
 }) => {
@@ -68,12 +67,15 @@ test('a reported message shows only as reported, and an ended chat can still be 
     await page.getByText('Harassment').click();
     await button(page, 'Send report').click();
   };
+  const nudge = page.getByText('Say hello in person?');
+  await expect(nudge).toBeVisible();
   await chat.say(omar, 'Something nasty');
   await button(page, 'Omar: Something nasty').click();
   await button(page, 'Report this message').click();
   await fileReport();
   await expect(bubble(page, 'Reported')).toBeVisible();
   await expect(page.getByText('Something nasty')).toHaveCount(0);
+  await expect(nudge).toBeHidden();
 
   await omar.api('POST', '/blocks', { user_id: salma.id });
   await button(page, 'Report').click();
@@ -99,14 +101,16 @@ test('the nudge follows being together, and quiet notices come at 15 minutes and
   await expect(page.getByText('Last minute')).toBeVisible();
 });
 
-test('offline, the composer is disabled and keeps its draft, and what was missed arrives afterwards', async ({
+test('offline, the composer lets a sentence be finished, then is disabled and keeps it, and what was missed arrives afterwards', async ({
   visitor,
   hena,
 }) => {
   const { page, omar, chat } = await oneInChat(visitor, hena);
-  await composer(page).fill('half a thought');
+  await composer(page).fill('half a');
   await page.context().setOffline(true);
   await expect(button(page, 'Send')).toBeDisabled();
+  await page.keyboard.type(' thought');
+  await composer(page).blur();
   await expect(composer(page)).not.toBeEditable();
   await chat.say(omar, 'Still there?');
 

@@ -2,9 +2,7 @@ import { CHAT_LIFE } from '../rules/limits.js';
 import {
   ANSWER,
   bubble,
-  button,
   composer,
-  heading,
   LINE,
   oneInChat,
   openChatRow,
@@ -15,6 +13,7 @@ import {
   type,
 } from './support/conversations.js';
 import { expect, test } from './support/fixtures.js';
+import { button, heading } from './support/wall.js';
 
 const WORDS = /sketching|shutters|pomegranate|half a thought/;
 
@@ -36,6 +35,7 @@ test('check 9: after three hours the chat leaves both inboxes and its messages c
 
   await hena.advance(CHAT_LIFE);
   await expect(heading(salma.page, 'This chat has ended')).toBeVisible();
+  await expect(salma.page.getByText('erased for both of you')).toBeVisible();
   await button(salma.page, 'Go to Inbox').click();
   for (const { page, attempt } of [salma, omar]) {
     await expect(heading(page, 'Nothing is waiting')).toBeVisible();

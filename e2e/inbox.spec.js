@@ -1,16 +1,7 @@
-import {
-  ANSWER,
-  button,
-  expectTranscript,
-  heading,
-  LINE,
-  openChatRow,
-  row,
-  sendLine,
-  startChat,
-} from './support/conversations.js';
+import { ANSWER, expectTranscript, LINE, openChatRow, row, sendLine, startChat } from './support/conversations.js';
 import { expect, test } from './support/fixtures.js';
 import { longPress, swipe } from './support/touch.js';
+import { button, heading } from './support/wall.js';
 
 for (const [language, towardStart, label] of [
   ['en', -1, 'Delete for me'],

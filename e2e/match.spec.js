@@ -1,6 +1,8 @@
-import { banner, button, expectTranscript, heading, row } from './support/conversations.js';
+import { DAY } from '../rules/limits.js';
+import { banner, expectTranscript, row } from './support/conversations.js';
 import { expect, test } from './support/fixtures.js';
 import { swipe } from './support/touch.js';
+import { button, heading } from './support/wall.js';
 
 const SWIPES = { like: [150, 0], pass: [-150, 0], super: [0, -220] };
 
@@ -63,4 +65,20 @@ test('a super like that is liked back is a match, whose first message opens a ch
   await salma.page.getByRole('dialog').getByRole('button', { name: 'Unmatch' }).click();
   await expect(heading(omar.page, 'This chat has ended')).toBeVisible();
   await expect(row(salma.page, 'Omar')).toBeHidden();
+});
+
+test('a match who has left the venue can still be reported and blocked', async ({ visitor, hena }) => {
+  const salma = await visitor({ name: 'Salma', path: '/app/inbox' });
+  const omar = await hena.member({ name: 'Omar', gender: 'man' });
+  await omar.api('POST', '/likes', { to_id: salma.id, kind: 'like' });
+  await salma.api('POST', '/likes', { to_id: omar.id, kind: 'like' });
+  await hena.advance(DAY);
+  const { page } = salma;
+  await row(page, 'Write first').click();
+  await button(page, 'Report').click();
+  await page.getByRole('radio', { name: 'Harassment' }).click();
+  await button(page, 'Send report').click();
+  await expect(banner(page)).toContainText('A person will review it');
+  await button(page, 'Block').click();
+  await expect(heading(page, 'Nothing is waiting')).toBeVisible();
 });

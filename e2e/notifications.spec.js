@@ -1,6 +1,7 @@
 import { CHAT_LIFE, MINUTE } from '../rules/limits.js';
-import { ANSWER, bubble, button, LINE, sendLine, setVisibility, signIn, startChat } from './support/conversations.js';
-import { expect, test } from './support/fixtures.js';
+import { ANSWER, bubble, LINE, sendLine, signIn, startChat } from './support/conversations.js';
+import { expect, setVisibility, test } from './support/fixtures.js';
+import { button } from './support/wall.js';
 
 // A headless browser draws no notifications, so this records what the app asks for.
 function recordNotifications() {

@@ -1,7 +1,8 @@
 import sharp from 'sharp';
-import { banner, button, heading } from './support/conversations.js';
+import { banner } from './support/conversations.js';
 import { expect, OUTSIDE, test } from './support/fixtures.js';
 import { swipe } from './support/touch.js';
+import { button, heading } from './support/wall.js';
 
 const deckOf = async (member) => (await member.api('GET', `/venues/${member.venue.id}/people`)).people;
 
@@ -96,4 +97,19 @@ test('check 11: a second super like in the week is refused with the time remaini
   await expect(banner(page)).toContainText(/The next one comes in [67] days/);
   await expect(button(page, 'Super like')).toBeVisible();
   expect((await mariam.api('GET', '/inbox')).super_likes).toEqual([]);
+});
+
+test('a deck without cards gives the true reason, and leads to Here from wherever it was opened', async ({
+  visitor,
+}) => {
+  const { page, moveTo } = await visitor({ name: 'Salma', path: '/app/match' });
+  await expect(heading(page, 'Only you so far')).toBeVisible();
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await button(page, 'See who is here').click();
+  await moveTo(OUTSIDE);
+  await expect(heading(page, 'This opens at a place')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(heading(page, "You're offline")).toBeVisible();
+  await button(page, 'Back to Here').click();
+  await expect(page.getByRole('tab', { name: 'Here' })).toHaveAttribute('aria-selected', 'true');
 });

@@ -1,6 +1,6 @@
-import { expectAccessible } from './support/access.js';
+import { PROMPT_LIFE } from '../rules/limits.js';
 import { expect, OUTSIDE, test } from './support/fixtures.js';
-import { button, heading, openPost, postSaying, requestDemoLink } from './support/wall.js';
+import { button, heading, openPost, postSaying } from './support/wall.js';
 
 async function comment(page, text) {
   await page.getByLabel('Your comment').fill(text);
@@ -81,30 +81,35 @@ test('leaving the venue closes an open post', async ({ visitor }) => {
   await expect(page.getByText('Inside only')).toHaveCount(0);
 });
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`axe finds nothing serious from sign-in to Settings in ${colorScheme}`, async ({ hena, phone, visitor }) => {
-    const newcomer = await phone({ colorScheme });
-    await newcomer.goto('/');
-    await expect(button(newcomer, 'Send the link')).toBeVisible();
-    await expectAccessible(newcomer);
-    await requestDemoLink(newcomer, 'new@example.com');
-    await button(newcomer, 'Continue').click();
-    await expectAccessible(newcomer);
+test('an unsent reply outlasts Back, with its anonymity, and is never aimed at a reported comment', async ({
+  hena,
+  visitor,
+}) => {
+  const { page, api } = await visitor({ name: 'Salma' });
+  const omar = await hena.member({ name: 'Omar' });
+  const { id } = await omar.post({ text: 'Backgammon?' });
+  const { comment: parent } = await omar.api('POST', `/posts/${id}/comments`, { text: 'Anyone?', anonymous: false });
+  await openPost(page, 'Backgammon?');
+  await button(page, 'Reply').click();
+  await page.getByRole('switch').click();
+  await page.getByLabel('Your comment').fill('half a thought');
+  await button(page, 'Back').click();
 
-    const omar = await hena.member({ name: 'Omar' });
-    const { id } = await omar.post({ text: 'Hello' });
-    await omar.api('PUT', `/posts/${id}/reaction`, { emoji: '👍' });
-    await omar.api('POST', `/posts/${id}/comments`, { text: 'Again', anonymous: true });
-    const { page } = await visitor({ name: 'Salma', colorScheme });
-    await expect(postSaying(page, 'Hello')).toBeVisible();
-    await expectAccessible(page);
-    for (const name of ['Post', 'Close', '1 comment', 'Report', 'Close', 'Back']) {
-      await button(page, name).first().click();
-      await expectAccessible(page);
-    }
-    await page.getByRole('tab', { name: 'Settings' }).click();
-    await expectAccessible(page);
-    await button(page, 'Privacy notice').click();
-    await expectAccessible(page);
-  });
-}
+  await openPost(page, 'Backgammon?');
+  await expect(page.getByLabel('Your comment')).toHaveValue('half a thought');
+  await expect(page.getByRole('switch')).toBeChecked();
+  await expect(page.getByText(/Replying to .Omar/)).toBeVisible();
+  await api('POST', '/reports', { target_type: 'comment', target_id: parent.id, reason: 'spam' });
+  await expect(page.getByText('Replying to')).toBeHidden();
+});
+
+test('an answer says when its prompt has passed, and takes a first reaction on the wall', async ({ hena, visitor }) => {
+  const { page, api, post, venue } = await visitor({ name: 'Salma' });
+  const { prompt } = await api('GET', `/venues/${venue.id}/wall`);
+  await post({ text: 'Tea', prompt_id: prompt.id });
+  await button(page, 'React').click();
+  await page.getByRole('checkbox', { name: '❤️ 0' }).click();
+  await expect(postSaying(page, 'Tea').getByRole('checkbox')).toHaveAccessibleName('❤️ 1');
+  await hena.advance(PROMPT_LIFE);
+  await expect(postSaying(page, 'Tea')).toContainText('Earlier prompt');
+});

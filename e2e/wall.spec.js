@@ -41,7 +41,7 @@ test('an anonymous answer to the prompt warns of a small crowd and shows no name
   await button(salma.page, 'Answer').click();
   await expect(salma.page.getByRole('switch', { name: 'Answer the prompt' })).toBeChecked();
   await salma.page.getByLabel('Your post').fill('My thesis');
-  await salma.page.getByRole('switch', { name: 'Post anonymously' }).click();
+  await salma.page.getByRole('switch', { name: 'Stay anonymous' }).click();
   await expect(salma.page.getByText('they may guess')).toBeVisible();
   await button(salma.page, 'Pin it').click();
   await expect(postSaying(omar.page, 'My thesis')).toContainText(/Anonymous.*Prompt/);

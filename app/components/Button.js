@@ -18,12 +18,14 @@ export const BUTTON_KINDS = {
 export default function Button({ label, icon, kind = 'primary', compact, busy, onPress, style, ...props }) {
   const { colors } = useLook();
   const { fill, tone } = BUTTON_KINDS[kind];
+  // The soft fill alone is nearly the colour of the ground.
+  const edge = kind === 'soft' && { borderWidth: 1, borderColor: `${colors.accent}40` };
   return (
     <Tappable
       label={label}
       aria-busy={busy}
       onPress={() => !busy && onPress()}
-      style={[styles.button, compact && styles.compact, { backgroundColor: colors[fill] }, style]}
+      style={[styles.button, compact && styles.compact, { backgroundColor: colors[fill] }, edge, style]}
       {...props}
     >
       {kind === 'primary' && <Gradient style={styles.fill} />}

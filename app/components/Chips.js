@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../constants/look';
 import { themed } from '../hooks/useLook';
 import AppText from './AppText';
-import Icon from './Icon';
 import Tappable from './Tappable';
 
 /** One choice among a few `options`, each `{ value, label }`. */
@@ -21,8 +20,7 @@ export default function Chips({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.chip, chosen && styles.chosen]}
           >
-            {chosen && <Icon name="checkmark" size={16} tone="accent" />}
-            <AppText tone={chosen ? 'accent' : 'muted'}>{option.label}</AppText>
+            <AppText tone={chosen ? 'card' : 'muted'}>{option.label}</AppText>
           </Tappable>
         );
       })}
@@ -35,14 +33,12 @@ const useThemed = themed(({ colors }) => ({
   chip: {
     minHeight: TOUCH_TARGET,
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
+    justifyContent: 'center',
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.lg,
     borderWidth: 1.5,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  chosen: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

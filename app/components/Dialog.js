@@ -1,15 +1,9 @@
-import { useEffect, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useHeldFocus } from '../hooks/useHeldFocus';
 
 /** Holds the screen reader's and the keyboard's focus while it is shown, then hands it back. */
 export default function Dialog({ label, onClose, style, ...props }) {
-  const view = useRef(null);
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const opener = document.activeElement;
-    view.current.focus({ preventScroll: true });
-    return () => opener?.focus({ preventScroll: true });
-  }, []);
+  const view = useHeldFocus();
   return (
     <View
       ref={view}

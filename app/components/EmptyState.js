@@ -1,5 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 import { RADIUS, SPACE } from '../constants/look';
+import { useLargeText } from '../hooks/useLargeText';
 import { themed, useLook } from '../hooks/useLook';
 import AppText from './AppText';
 import Button from './Button';
@@ -9,13 +10,15 @@ import Icon from './Icon';
 export default function EmptyState({ icon, busy, title, message, action, compact, style, children }) {
   const styles = useThemed();
   const { colors } = useLook();
+  const large = useLargeText();
+  const small = compact || large;
   return (
-    <View style={[styles.state, style]}>
-      <View style={[styles.circle, compact && styles.smallCircle]}>
+    <View style={[styles.state, large && styles.wide, style]}>
+      <View style={[styles.circle, small && styles.smallCircle]}>
         {busy ? (
           <ActivityIndicator aria-label={title} size="large" color={colors.accent} />
         ) : (
-          <Icon name={icon} size={compact ? 32 : 46} tone="accent" />
+          <Icon name={icon} size={small ? 32 : 46} tone="accent" />
         )}
       </View>
       <AppText variant={compact ? 'heading' : 'title'} role="heading" center>
@@ -34,6 +37,7 @@ export default function EmptyState({ icon, busy, title, message, action, compact
 
 const useThemed = themed(({ card, glow }) => ({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, padding: SPACE.xl },
+  wide: { paddingHorizontal: SPACE.md },
   circle: {
     ...card,
     ...glow,

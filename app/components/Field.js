@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { TEXT_LIMITS } from '../../rules/limits';
-import { countCharacters } from '../../rules/text';
 import { SPACE } from '../constants/look';
 import { readText } from '../utils/text';
 import AppText from './AppText';
+import Counter from './Counter';
 import ErrorText from './ErrorText';
 import TextBox from './TextBox';
 
@@ -16,11 +15,7 @@ export default function Field({ label, kind, hint, error, value, style, inputSty
     <View style={[styles.field, style]}>
       <View style={styles.top}>
         <AppText variant="strong">{label}</AppText>
-        {kind && (
-          <AppText variant="caption" tone={tooLong ? 'danger' : 'faint'} direction="ltr" style={styles.counter}>
-            {`${countCharacters(typed.text)}/${TEXT_LIMITS[kind]}`}
-          </AppText>
-        )}
+        {kind && <Counter kind={kind} text={typed.text} />}
       </View>
       <TextBox label={label} value={value} invalid={Boolean(problem)} style={inputStyle} {...props} />
       <ErrorText>{problem}</ErrorText>
@@ -36,5 +31,4 @@ export default function Field({ label, kind, hint, error, value, style, inputSty
 const styles = StyleSheet.create({
   field: { gap: 6 },
   top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.sm },
-  counter: { flexShrink: 0 },
 });

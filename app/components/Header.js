@@ -23,7 +23,7 @@ export default function Header({ title, leave, end, children }) {
       {leave && <RoundButton icon={LEAVE_ICONS[leave]} label={t(`common.${leave}`)} onPress={goBack} />}
       <View style={styles.middle}>
         {children ?? (
-          <AppText variant={leave ? 'heading' : 'title'} role="heading" center={Boolean(leave)}>
+          <AppText variant={leave ? 'bar' : 'title'} role="heading" center={Boolean(leave)}>
             {title}
           </AppText>
         )}

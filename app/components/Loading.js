@@ -17,7 +17,8 @@ export default function Loading({ refusal, onRetry }) {
     <EmptyState
       compact
       icon={refusal.temporary ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title={refusal.message}
+      title={t('common.notLoaded')}
+      message={refusal.message}
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}
     />
   );

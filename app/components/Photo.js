@@ -20,7 +20,6 @@ export default function Photo({ photo, thumb, label = '', onExpired, style, ...p
       placeholderContentFit="cover"
       recyclingKey={photo.id}
       cachePolicy="memory"
-      alt={label}
       accessibilityLabel={label}
       onLoad={() => {
         failedId.current = null;

@@ -7,12 +7,13 @@ import AppText from './AppText';
 import Button from './Button';
 import Chips from './Chips';
 import ErrorText from './ErrorText';
+import Note from './Note';
 import Sheet from './Sheet';
 
 const REASONS = ['harassment', 'sexual', 'hate', 'spam', 'under_age', 'danger', 'other'];
 const EVIDENCE_NOTES = {
   message: 'safety.evidenceNote',
-  opener: 'safety.evidenceNote',
+  opener: 'safety.lineEvidenceNote',
   chat: 'safety.chatEvidenceNote',
 };
 
@@ -33,6 +34,7 @@ export default function ReportSheet({ type, id, onSent, onClose }) {
         value={reason}
         onChange={setReason}
       />
+      {reason === 'danger' && <Note icon="call-outline">{t('safety.emergency')}</Note>}
       {EVIDENCE_NOTES[type] && (
         <AppText variant="small" tone="faint">
           {t(EVIDENCE_NOTES[type])}

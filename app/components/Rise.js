@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 
 /** Slides in from `from` points below its place, unless the user has asked for less motion. */
 export default function Rise({ from, style, ...props }) {

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../constants/look';
+import { useLargeText } from '../hooks/useLargeText';
 import { themed } from '../hooks/useLook';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -8,11 +9,14 @@ import Tappable from './Tappable';
 /** One choice in a sheet or a group of settings. `children` sit at its end. */
 export default function Row({ icon, label, detail, danger, children, ...props }) {
   const styles = useThemed();
+  const large = useLargeText();
   return (
     <Tappable label={label} style={styles.row} {...props}>
-      <View style={[styles.badge, danger && styles.dangerBadge]}>
-        <Icon name={icon} size={19} tone={danger ? 'danger' : 'accent'} />
-      </View>
+      {!large && (
+        <View style={[styles.badge, danger && styles.dangerBadge]}>
+          <Icon name={icon} size={19} tone={danger ? 'danger' : 'accent'} />
+        </View>
+      )}
       <View style={styles.words}>
         <AppText variant="strong" tone={danger ? 'danger' : 'text'}>
           {label}

@@ -4,15 +4,17 @@ import { RADIUS } from '../constants/look';
 import { themed, useLook } from '../hooks/useLook';
 import Icon from './Icon';
 
-/** The day or night sky behind the top of a screen. With `fades` it melts into the ground. */
-export default function Sky({ height, orbTop, fades }) {
+/** The day or night sky behind the top of a screen. With `fades` it melts into the ground; `overcast` hides its orb. */
+export default function Sky({ height, orbTop, fades, overcast }) {
   const styles = useThemed();
   const { colors, night } = useLook();
   return (
     <LinearGradient colors={fades ? [...colors.sky, colors.ground] : colors.sky} style={[styles.sky, { height }]}>
-      <View style={[styles.orb, !night && styles.sun, { top: orbTop }]}>
-        {night && <Icon name="moon" size={40} tone="orb" />}
-      </View>
+      {!overcast && (
+        <View style={[styles.orb, !night && styles.sun, { top: orbTop }]}>
+          {night && <Icon name="moon" size={40} tone="orb" />}
+        </View>
+      )}
     </LinearGradient>
   );
 }

@@ -1,17 +1,21 @@
 import { useState } from 'react';
 import { Platform, TextInput } from 'react-native';
 import { textDirection } from '../../rules/text';
-import { RADIUS, SPACE, TYPE } from '../constants/look';
+import { MOST_GROWTH, RADIUS, SPACE, TYPE } from '../constants/look';
 import { useDirection } from '../hooks/useDirection';
 import { themed, useLook } from '../hooks/useLook';
 
-/** The bare input, which runs in the direction of what is typed. `label` is for screen readers. `grows` fits it to its lines. */
-export default function TextBox({ label, value, invalid, direction, grows, style, onFocus, onBlur, ...props }) {
+/**
+ * The bare input, which runs in the direction of what is typed. `label` is for screen readers, and `grows` fits it to
+ * its lines. `paused` makes it read-only without cutting off someone who is typing.
+ */
+export default function TextBox({ label, value, invalid, direction, grows, paused, style, ...props }) {
   const styles = useThemed();
   const { colors, night } = useLook();
   const layout = useDirection();
   const [focused, setFocused] = useState(false);
   const dir = direction ?? textDirection(value) ?? layout;
+  const readOnly = props.readOnly || (paused && !focused);
   return (
     <TextInput
       aria-label={label}
@@ -20,28 +24,24 @@ export default function TextBox({ label, value, invalid, direction, grows, style
       dir={dir}
       placeholderTextColor={colors.faint}
       keyboardAppearance={night ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MOST_GROWTH.body}
       rows={grows && Platform.OS === 'web' ? 1 : undefined}
-      onFocus={(event) => {
-        setFocused(true);
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setFocused(false);
-        onBlur?.(event);
-      }}
+      onFocus={() => setFocused(!paused)}
+      onChange={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
       style={[
         TYPE.input,
         styles.box,
         { textAlign: dir === 'rtl' ? 'right' : 'left' },
         props.multiline && styles.multiline,
         grows && styles.grows,
-        props.readOnly && styles.readOnly,
+        readOnly && styles.readOnly,
         focused && styles.focused,
         invalid && styles.invalid,
         style,
       ]}
       {...props}
+      readOnly={readOnly}
     />
   );
 }
@@ -54,7 +54,7 @@ const useThemed = themed(({ colors }) => ({
     paddingVertical: 11,
     borderRadius: RADIUS.md,
     borderWidth: 1.5,
-    borderColor: colors.hairline,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
     color: colors.text,
     outlineWidth: 0,
@@ -63,7 +63,7 @@ const useThemed = themed(({ colors }) => ({
   multiline: { textAlignVertical: 'top' },
   // Phones grow a multiline input by themselves.
   grows: Platform.select({ web: { fieldSizing: 'content' }, default: {} }),
-  readOnly: { backgroundColor: colors.ground, color: colors.muted },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.danger },
+  readOnly: { borderColor: colors.hairline, backgroundColor: colors.ground, color: colors.muted },
+  focused: { borderColor: colors.accent, outlineWidth: 1, outlineColor: colors.accent },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 }));

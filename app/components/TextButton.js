@@ -5,11 +5,11 @@ import Icon from './Icon';
 import Tappable from './Tappable';
 
 /** A quiet action: small words with a full-size target. */
-export default function TextButton({ label, icon, tone = 'faint', style, ...props }) {
+export default function TextButton({ label, icon, tone = 'faint', numberOfLines, style, ...props }) {
   return (
     <Tappable label={label} style={[styles.button, style]} {...props}>
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      <AppText variant="small" tone={tone}>
+      <AppText variant="small" tone={tone} numberOfLines={numberOfLines}>
         {label}
       </AppText>
     </Tappable>

@@ -9,14 +9,24 @@ export default function Toggle({ value, onChange, ...props }) {
   return (
     <Row role="switch" aria-checked={value} onPress={() => onChange(!value)} {...props}>
       <View style={[styles.track, value && styles.on]}>
-        <View style={styles.thumb} />
+        <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
     </Row>
   );
 }
 
 const useThemed = themed(({ colors }) => ({
-  track: { width: 48, padding: 3, alignItems: 'flex-start', borderRadius: RADIUS.pill, backgroundColor: colors.faint },
-  on: { alignItems: 'flex-end', backgroundColor: colors.accent },
-  thumb: { width: 22, height: 22, borderRadius: RADIUS.pill, backgroundColor: colors.card },
+  track: {
+    width: 50,
+    height: 30,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+    backgroundColor: colors.ground,
+  },
+  on: { alignItems: 'flex-end', borderColor: colors.accent, backgroundColor: colors.accent },
+  thumb: { width: 16, height: 16, margin: 5, borderRadius: RADIUS.pill, backgroundColor: colors.outline },
+  thumbOn: { width: 22, height: 22, margin: 2, backgroundColor: colors.card },
 }));

@@ -8,18 +8,20 @@ export const TAB_BAR_HEIGHT = 64;
 
 export const FONTS = { regular: 'ReadexPro400', semibold: 'ReadexPro600', bold: 'ReadexPro700' };
 
-/** A length that grows with the reader's text size. Phones scale text themselves; browsers scale only rem. */
-const textLength = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
+/** Body text doubles with the reader's text size. Headings grow less, as a phone's own do, so that words stay whole. */
+export const MOST_GROWTH = { title: 1.4, heading: 1.65, bar: 1.3, body: 2 };
 
-const typeStyle = (weight, size, line) => ({
-  fontFamily: Platform.OS === 'web' ? `${FONTS[weight]}, system-ui, sans-serif` : FONTS[weight],
-  fontSize: textLength(size),
-  lineHeight: textLength(line),
-});
+function typeStyle(weight, size, line, growth = MOST_GROWTH.body) {
+  if (Platform.OS !== 'web') return { fontFamily: FONTS[weight], fontSize: size, lineHeight: line };
+  // Phones scale text themselves; browsers scale only rem.
+  const length = (points) => `min(${points / 16}rem, ${points * growth}px)`;
+  return { fontFamily: `${FONTS[weight]}, system-ui, sans-serif`, fontSize: length(size), lineHeight: length(line) };
+}
 
 export const TYPE = StyleSheet.create({
-  title: typeStyle('bold', 26, 36),
-  heading: typeStyle('semibold', 19, 28),
+  title: typeStyle('bold', 26, 36, MOST_GROWTH.title),
+  heading: typeStyle('semibold', 19, 28, MOST_GROWTH.heading),
+  bar: typeStyle('semibold', 19, 28, MOST_GROWTH.bar),
   strong: typeStyle('semibold', 15, 23),
   body: typeStyle('regular', 15, 23),
   // Safari zooms the page in on any smaller field.

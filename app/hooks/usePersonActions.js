@@ -8,7 +8,7 @@ import { forgetPerson, sendLike, setFollowing } from '../stores/people';
 import { isolate } from '../utils/text';
 import { useSafety } from './useSafety';
 
-/** What can be done to a person from any screen. Each tells the user how it went, and `like` resolves to whether it did. */
+/** What can be done to a person from any screen. Each says how it went; `like` and `block` also resolve to that. */
 export function usePersonActions() {
   const navigation = useNavigation();
   const safety = useSafety();
@@ -28,7 +28,9 @@ export function usePersonActions() {
       }
     }
     async function block({ id }) {
-      if (await safety.block({ user_id: id })) forgetPerson(id);
+      const blocked = await safety.block({ user_id: id });
+      if (blocked) forgetPerson(id);
+      return blocked;
     }
     const toggleFollow = ({ id, following }) => setFollowing(id, !following).catch(notifyRefusal);
     return { like, block, toggleFollow };

@@ -24,7 +24,9 @@ function BlockRow({ block, onExpired }) {
     <Card testID="block" style={styles.row}>
       <Avatar person={block.person} size={44} onExpired={onExpired} />
       <View style={styles.words}>
-        <UserText variant="strong">{name}</UserText>
+        <UserText atStart variant="strong">
+          {name}
+        </UserText>
         {Boolean(block.excerpt) && (
           <UserText variant="small" tone="faint" numberOfLines={2}>
             {block.excerpt}

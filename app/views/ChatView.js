@@ -1,14 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AboveKeyboard from '../components/chat/AboveKeyboard';
 import AwaitInbox from '../components/chat/AwaitInbox';
 import ChatHeader from '../components/chat/ChatHeader';
 import ChatNotice from '../components/chat/ChatNotice';
 import ConversationOver from '../components/chat/ConversationOver';
-import MessageComposer from '../components/chat/MessageComposer';
+import SendBar from '../components/SendBar';
 import MessageList from '../components/chat/MessageList';
 import Loading from '../components/Loading';
 import { useGoBack } from '../hooks/useGoBack';
+import { useHasPassed } from '../hooks/useHasPassed';
 import { useMarkRead } from '../hooks/useMarkRead';
 import { useSafety } from '../hooks/useSafety';
 import { sendMessage, syncThread, useThreads } from '../stores/chat';
@@ -42,28 +43,41 @@ function OpenChat({ chat }) {
       ) : (
         <Loading refusal={thread.failure} onRetry={() => syncThread(id)} />
       )}
-      <ChatNotice chat={chat} />
-      <MessageComposer draftId={id} label={t('chat.message')} onSend={send} />
+      <ChatNotice chat={chat} thread={thread} />
+      <SendBar draftId={id} label={t('chat.message')} onSend={send} />
     </AboveKeyboard>
   );
 }
 
-function ClosedChat({ chatId }) {
+function ClosedChat({ chatId, endsAt }) {
   const { t } = useTranslation();
   const { report } = useSafety();
   const ended = useInbox((inbox) => findById(inbox.ended_chats, chatId));
+  const ranOut = useHasPassed(endsAt ? Date.parse(endsAt) : 0) && Boolean(endsAt);
+  const endedEarly = ended?.reported ? 'chat.unreadable' : 'chat.endedEarly';
   return (
     <ConversationOver
+      heading={t('chat.title')}
       title={t('chat.overTitle')}
-      message={t(ended ? 'chat.endedEarly' : 'chat.erased')}
+      message={t(ended ? endedEarly : ranOut ? 'chat.erased' : 'chat.nothingLeft')}
       reported={ended?.reported}
       onReport={ended && (() => report('chat', chatId))}
     />
   );
 }
 
+function Chat({ chatId }) {
+  const chat = useInbox((inbox) => findById(inbox.chats, chatId));
+  const [endsAt, setEndsAt] = useState(null);
+  if (chat && !endsAt) setEndsAt(chat.ends_at);
+  return chat ? <OpenChat chat={chat} /> : <ClosedChat chatId={chatId} endsAt={endsAt} />;
+}
+
 export default function ChatView({ route }) {
   const { chatId } = route.params;
-  const chat = useInbox((inbox) => findById(inbox.chats, chatId));
-  return <AwaitInbox>{chat ? <OpenChat key={chatId} chat={chat} /> : <ClosedChat chatId={chatId} />}</AwaitInbox>;
+  return (
+    <AwaitInbox>
+      <Chat key={chatId} chatId={chatId} />
+    </AwaitInbox>
+  );
 }

@@ -20,9 +20,8 @@ import { useFootSpace } from '../hooks/useTabBarSpace';
 import { useOnline } from '../services/network';
 import { changeDraft, postDraft, useDraft } from '../stores/draft';
 import { useHere } from '../stores/here';
-import { useSession } from '../stores/session';
 import { useWall } from '../stores/wall';
-import { explain, isolate, readText } from '../utils/text';
+import { explain, readText } from '../utils/text';
 
 export default function ComposerView({ navigation }) {
   const { t, i18n } = useTranslation();
@@ -30,7 +29,6 @@ export default function ComposerView({ navigation }) {
   const paddingBottom = useFootSpace();
   const online = useOnline();
   const { venue, status } = useHere();
-  const name = useSession((session) => session.user?.first_name);
   const prompt = useWall((wall) => wall.prompt);
   const fewAround = useWall((wall) => wall.hereCount < ANONYMITY_CROWD);
   const draft = useDraft();
@@ -80,7 +78,7 @@ export default function ComposerView({ navigation }) {
           <Toggle
             icon="glasses-outline"
             label={t('wall.composer.anonymous')}
-            detail={t(draft.anonymous ? 'wall.composer.anonymousOn' : 'wall.composer.named', { name: isolate(name) })}
+            detail={t(draft.anonymous ? 'wall.composer.anonymousOn' : 'wall.composer.named')}
             value={draft.anonymous}
             disabled={post.busy}
             onChange={(anonymous) => change({ anonymous })}
@@ -108,7 +106,7 @@ export default function ComposerView({ navigation }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  input: { minHeight: 120 },
+  input: { minHeight: 120, maxHeight: 240 },
   choices: { paddingVertical: SPACE.xs },
   foot: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
 });

@@ -5,20 +5,20 @@ import { ScrollView, StyleSheet } from 'react-native';
 import EmptyState from '../components/EmptyState';
 import Header from '../components/Header';
 import InboxSections from '../components/inbox/InboxSections';
-import TitleRow from '../components/inbox/TitleRow';
+import TitleRow from '../components/TitleRow';
 import Loading from '../components/Loading';
-import Pill from '../components/Pill';
+import OfflinePill from '../components/OfflinePill';
 import { SPACE } from '../constants/look';
 import { useTabBarSpace } from '../hooks/useTabBarSpace';
-import { useOnline } from '../services/network';
 import { Push } from '../services/push';
+import { useHere } from '../stores/here';
 import { refreshInbox, useInbox } from '../stores/inbox';
 import { EMPTY_INBOX } from '../utils/inboxChanges';
 
 export default function InboxView({ navigation }) {
   const { t } = useTranslation();
   const inbox = useInbox();
-  const online = useOnline();
+  const atVenue = useHere((here) => Boolean(here.venue));
   const paddingBottom = useTabBarSpace();
   const scroll = useRef(null);
   useScrollToTop(scroll);
@@ -34,7 +34,7 @@ export default function InboxView({ navigation }) {
     <>
       <Header>
         <TitleRow variant="title" title={t('inbox.title')}>
-          {!online && <Pill kind="urgent" icon="cloud-offline-outline" label={t('common.offline')} />}
+          <OfflinePill />
         </TitleRow>
       </Header>
       <ScrollView ref={scroll} contentContainerStyle={[styles.content, { paddingBottom }]}>
@@ -45,7 +45,11 @@ export default function InboxView({ navigation }) {
             icon="chatbubbles-outline"
             title={t('inbox.emptyTitle')}
             message={t('inbox.empty')}
-            action={{ label: t('inbox.seeWhoIsHere'), onPress: () => navigation.navigate('People') }}
+            action={
+              atVenue
+                ? { label: t('inbox.seeWhoIsHere'), onPress: () => navigation.navigate('People') }
+                : { kind: 'soft', label: t('here.back'), onPress: () => navigation.navigate('Here') }
+            }
           />
         )}
       </ScrollView>

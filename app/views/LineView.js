@@ -31,9 +31,10 @@ function GoneLine({ openerId, trace }) {
   const timeIsUp = useHasPassed(trace.deadline);
   const lapsed = timeIsUp && trace !== UNKNOWN && !trace.answered;
   // A sender who blocks first does not take the evidence along.
-  const reportable = !timeIsUp && !trace.mine && !trace.answered;
+  const reportable = !timeIsUp && !trace.mine && !trace.answered && !reported;
   return (
     <ConversationOver
+      heading={t('chat.line.title')}
       title={t(lapsed ? 'chat.line.lapsedTitle' : 'chat.line.goneTitle')}
       message={t(lapsed ? 'chat.line.lapsed' : reportable ? 'chat.line.goneReportable' : 'chat.line.gone')}
       reported={reported}

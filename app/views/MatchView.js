@@ -2,19 +2,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Header from '../components/Header';
-import TitleRow from '../components/inbox/TitleRow';
+import TitleRow from '../components/TitleRow';
 import MatchDeck from '../components/match/MatchDeck';
 import SuperLikesLeft from '../components/match/SuperLikesLeft';
+import OfflinePill from '../components/OfflinePill';
 import DeckGate from '../components/people/DeckGate';
 import { useDeck } from '../hooks/useDeck';
 import { usePersonActions } from '../hooks/usePersonActions';
 import { useTabBarSpace } from '../hooks/useTabBarSpace';
 import { matchDeck } from '../stores/people';
+import { useWall } from '../stores/wall';
 
-export default function MatchView({ navigation }) {
+export default function MatchView() {
   const { t } = useTranslation();
   const deck = useDeck(matchDeck);
   const { like } = usePersonActions();
+  const alone = useWall((wall) => wall.hereCount === 0);
   const paddingBottom = useTabBarSpace();
 
   // A card leaves as soon as it is swiped. If the server refuses, the deck is dealt again with that card back in it.
@@ -32,7 +35,7 @@ export default function MatchView({ navigation }) {
     <View style={[styles.fill, { paddingBottom }]}>
       <Header>
         <TitleRow variant="title" title={t('match.title')}>
-          {deck.cards && <SuperLikesLeft />}
+          <OfflinePill>{deck.cards && <SuperLikesLeft />}</OfflinePill>
         </TitleRow>
       </Header>
       {cards.length > 0 ? (
@@ -41,8 +44,9 @@ export default function MatchView({ navigation }) {
         <DeckGate
           deck={deck}
           onRetry={matchDeck.refresh}
-          onLeave={() => navigation.navigate('Here')}
-          empty={{ icon: 'albums-outline', title: t('match.emptyTitle'), message: t('match.empty') }}
+          empty={
+            alone ? undefined : { icon: 'albums-outline', title: t('match.emptyTitle'), message: t('match.empty') }
+          }
         />
       )}
     </View>

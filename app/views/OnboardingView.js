@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ageRange, GENDERS } from '../../rules/account';
@@ -18,6 +18,7 @@ import Note from '../components/Note';
 import { askToConfirm } from '../components/sheets';
 import { SPACE } from '../constants/look';
 import { useAction } from '../hooks/useAction';
+import { useLargeText } from '../hooks/useLargeText';
 import { serverNow } from '../services/clock';
 import { uploadPhoto } from '../services/photos';
 import { createProfile, signOut } from '../stores/session';
@@ -30,6 +31,8 @@ export default function OnboardingView() {
   const { t } = useTranslation();
   const [form, setForm] = useState(BLANK);
   const [tried, setTried] = useState(false);
+  const large = useLargeText();
+  const scroll = useRef(null);
   const set = (field) => (value) => setForm((before) => ({ ...before, [field]: value }));
   const currentYear = cairoYear(serverNow());
   const { profile, adult, errors: problems, valid } = readProfileForm(form, currentYear);
@@ -37,10 +40,15 @@ export default function OnboardingView() {
 
   const submit = useAction(async () => {
     setTried(true);
+    if (problems.name || problems.year || problems.gender) scroll.current.scrollTo({ y: 0, animated: false });
     if (!valid) return;
     const sure = await askToConfirm({
       title: t('account.confirm.title'),
-      message: t('account.confirm.message', { name: isolate(profile.first_name), year: profile.birth_year }),
+      message: t('account.confirm.message', {
+        name: isolate(profile.first_name),
+        gender: t(`account.genders.${profile.gender}`),
+        year: profile.birth_year,
+      }),
       confirmLabel: t('account.confirm.yes'),
       cancelLabel: t('account.confirm.no'),
       danger: false,
@@ -53,7 +61,7 @@ export default function OnboardingView() {
   return (
     <>
       <Header title={t('account.onboarding')} />
-      <FormScroll>
+      <FormScroll ref={scroll}>
         <Card style={styles.card}>
           <Field
             kind="firstName"
@@ -66,7 +74,7 @@ export default function OnboardingView() {
           />
           <Field
             label={t('account.birthYear')}
-            placeholder="1998"
+            placeholder={t('account.yearPlaceholder')}
             hint={
               adult
                 ? t('account.shownAs', { range: isolate(ageRange(profile.birth_year, currentYear)) })
@@ -77,7 +85,7 @@ export default function OnboardingView() {
             error={errors.year}
             inputMode="numeric"
           />
-          <View style={styles.gender}>
+          <View style={styles.group}>
             <AppText variant="strong">{t('account.gender')}</AppText>
             <Chips
               label={t('account.gender')}
@@ -93,7 +101,7 @@ export default function OnboardingView() {
           <Note icon="lock-closed-outline">{t('account.fixed')}</Note>
         </Card>
         <Card style={styles.card}>
-          <View style={styles.photo}>
+          <View style={[styles.photo, large && styles.stacked]}>
             <PhotoButton picked={form.photo} onChosen={set('photo')} />
             <AppText tone="muted">{t('account.optional')}</AppText>
           </View>
@@ -107,7 +115,7 @@ export default function OnboardingView() {
             onChangeText={set('line')}
           />
         </Card>
-        <View>
+        <View style={styles.group}>
           <Checkbox label={t('account.accept')} value={form.accepted} onChange={set('accepted')} />
           <ErrorText>{errors.accepted}</ErrorText>
           <LegalLinks />
@@ -124,6 +132,7 @@ export default function OnboardingView() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.lg },
-  gender: { gap: 6 },
+  group: { gap: 6 },
   photo: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+  stacked: { flexDirection: 'column' },
 });

@@ -4,13 +4,11 @@ import Header from '../components/Header';
 import DeckGate from '../components/people/DeckGate';
 import PeopleDeck from '../components/people/PeopleDeck';
 import { useDeck } from '../hooks/useDeck';
-import { useGoBack } from '../hooks/useGoBack';
 import { peopleDeck } from '../stores/people';
 
 export default function PeopleView({ route, navigation }) {
   const { t } = useTranslation();
   const deck = useDeck(peopleDeck);
-  const goBack = useGoBack();
 
   // The person in front is kept in the route, so that a reload returns to them. If they go, the next takes their place.
   const cards = deck.cards ?? [];
@@ -29,12 +27,7 @@ export default function PeopleView({ route, navigation }) {
       {cards.length > 0 ? (
         <PeopleDeck cards={cards} index={index} onMove={(to) => navigation.setParams({ personId: cards[to]?.id })} />
       ) : (
-        <DeckGate
-          deck={deck}
-          onRetry={peopleDeck.refresh}
-          onLeave={goBack}
-          empty={{ icon: 'people-outline', title: t('people.emptyTitle'), message: t('people.empty') }}
-        />
+        <DeckGate deck={deck} onRetry={peopleDeck.refresh} />
       )}
     </>
   );

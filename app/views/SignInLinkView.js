@@ -35,7 +35,7 @@ function Landing({ token }) {
         icon="link-outline"
         title={t('account.link.failed')}
         message={token && refusal.status !== 400 ? refusal.message : explain('link_invalid')}
-        action={{ label: t(user ? 'wall.backToHere' : 'account.link.askAgain'), onPress: goBack }}
+        action={{ label: t(user ? 'here.back' : 'account.link.askAgain'), onPress: goBack }}
       />
     );
   }

@@ -28,8 +28,8 @@ function LinkSent({ email, onChangeEmail }) {
   return (
     <EmptyState
       icon="mail-open-outline"
-      title={t('account.sent.title')}
-      message={t('account.sent.message', { email: isolate(email) })}
+      title={t(demo ? 'demo.linkReady' : 'account.sent.title')}
+      message={t(demo ? 'demo.noMail' : 'account.sent.message', { email: isolate(email) })}
       action={!demo && { kind: 'soft', label: t('account.sent.resend'), busy: resend.busy, onPress: resend.run }}
       style={styles.words}
     >

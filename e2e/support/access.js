@@ -9,3 +9,35 @@ export async function expectAccessible(page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
   expect(grave).toEqual([]);
 }
+
+// Runs in the page.
+function findLayoutFaults() {
+  const WORD = /(?<=^|\s)\p{L}{2,12}(?=$|[\s.,?،؟])/gu;
+  const faults = new Set();
+  const shown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true], [inert]');
+  const range = document.createRange();
+
+  const texts = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const { data, parentElement: element } = texts.currentNode;
+    const { textOverflow, webkitLineClamp } = getComputedStyle(element);
+    if (!shown(element) || textOverflow === 'ellipsis' || webkitLineClamp !== 'none') continue;
+    range.selectNodeContents(texts.currentNode);
+    const { left, right } = range.getBoundingClientRect();
+    if (left < 0 || right > innerWidth) faults.add(`off the screen: ${data}`);
+    for (const { 0: word, index } of data.matchAll(WORD)) {
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) faults.add(`split in two: ${word}`);
+    }
+  }
+  for (const control of document.querySelectorAll('button, input, textarea, [aria-checked], [role=tab]')) {
+    if (shown(control) && Math.min(control.offsetWidth, control.offsetHeight) < 44) {
+      faults.add(`too small: ${control.ariaLabel}`);
+    }
+  }
+  return [...faults];
+}
+
+/** Fails on text that leaves the screen, a word that is split across lines, or a target too small for a thumb. */
+export const expectLegible = (page) => expect.poll(() => page.evaluate(findLayoutFaults)).toEqual([]);

@@ -1,10 +1,9 @@
 import { expect } from './fixtures.js';
+import { button } from './wall.js';
 
 export const LINE = 'Which building are you sketching?';
 export const ANSWER = 'The one with the green shutters';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 export const row = (page, words) => page.getByRole('button').filter({ hasText: words });
 export const banner = (page) => page.getByRole('status');
 export const composer = (page) => page.getByRole('textbox', { name: 'Message' });
@@ -74,10 +73,3 @@ export async function signIn(page, { token, id }, path) {
   await page.goto(path);
   return page;
 }
-
-/** Puts the page in the background, or brings it back. */
-export const setVisibility = (page, value) =>
-  page.evaluate((state) => {
-    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, value);

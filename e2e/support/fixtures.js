@@ -68,10 +68,14 @@ export const test = base.extend({
   },
 });
 
-export const returnToApp = (page) =>
-  page.evaluate(() => {
-    for (const value of ['hidden', 'visible']) {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }
-  });
+/** Puts the page in the background, or brings it back. */
+export const setVisibility = (page, value) =>
+  page.evaluate((state) => {
+    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, value);
+
+export async function returnToApp(page) {
+  await setVisibility(page, 'hidden');
+  await setVisibility(page, 'visible');
+}

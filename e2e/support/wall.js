@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
@@ -37,5 +38,6 @@ export async function onboard(page, { name, year, accept = true }) {
   await page.getByRole('radio', { name: 'Woman' }).click();
   if (accept) await page.getByRole('checkbox').click();
   await button(page, 'Continue').click();
+  await expect(page.getByRole('dialog')).toContainText('Woman, born in');
   await button(page, "Yes, that's me").click();
 }

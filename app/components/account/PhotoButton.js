@@ -27,7 +27,7 @@ export default function PhotoButton({ user, picked, onChosen }) {
       style={styles.circle}
     >
       {user && <Avatar person={user} size={SIZE} onExpired={refreshAccountQuietly} />}
-      {picked && <Image source={picked.uri} alt="" style={styles.circle} />}
+      {picked && <Image source={picked.uri} accessibilityLabel="" style={styles.circle} />}
       {!user && !picked && <Icon name="person" size={40} tone="accent" />}
       <Gradient style={styles.badge}>
         {busy ? (

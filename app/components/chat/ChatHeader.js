@@ -4,13 +4,17 @@ import { useWindowDimensions, View } from 'react-native';
 import { CHAT_LIFE, MINUTE } from '../../../rules/limits';
 import { CHAT_ENDING_SOON } from '../../constants/chat';
 import { RADIUS, SPACE } from '../../constants/look';
+import { useLargeText } from '../../hooks/useLargeText';
 import { themed } from '../../hooks/useLook';
 import { usePersonActions } from '../../hooks/usePersonActions';
 import { useSafety } from '../../hooks/useSafety';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useConfig } from '../../stores/config';
+import { dismissChatNotice } from '../../stores/dismissedNotices';
 import { refreshInbox } from '../../stores/inbox';
 import Avatar from '../Avatar';
 import Countdown from '../Countdown';
+import { showDemoControls } from '../demo/DemoSheet';
 import Gradient from '../Gradient';
 import Header from '../Header';
 import { chatActions } from '../inbox/rowActions';
@@ -35,21 +39,25 @@ function TimeBar({ endsAt }) {
 function ChatHeader({ chat, onDeleted }) {
   const { t } = useTranslation();
   const styles = useThemed();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const large = useLargeText();
+  const demo = useConfig((config) => config.demo);
   const { block } = usePersonActions();
   const { report } = useSafety();
   const { person } = chat;
+  const reportChat = async () => (await report('chat', chat.id)) && dismissChatNotice(chat.id, 'together');
   const showMore = () =>
     showActions({
       title: t('chat.menu'),
       actions: [
-        { icon: 'flag-outline', label: t('chat.report'), onPress: () => report('chat', chat.id) },
+        { icon: 'flag-outline', label: t('chat.report'), onPress: reportChat },
         ...chatActions(chat, onDeleted),
+        demo && { icon: 'flask-outline', label: t('demo.title'), onPress: showDemoControls },
       ],
     });
   const buttons = (
     <>
-      <RoundButton icon="ban-outline" kind="danger" label={t('safety.block')} onPress={() => block(person)} />
+      <RoundButton icon="ban-outline" kind="plain" label={t('safety.block')} onPress={() => block(person)} />
       <RoundButton icon="ellipsis-horizontal" label={t('common.more')} onPress={showMore} />
     </>
   );
@@ -57,7 +65,7 @@ function ChatHeader({ chat, onDeleted }) {
     <>
       <Header leave="back" end={buttons}>
         <View style={styles.row}>
-          {width / fontScale >= NARROWEST_WITH_AVATAR && (
+          {!large && width >= NARROWEST_WITH_AVATAR && (
             <Avatar person={person} size={44} ring={chat.together ? 'here' : undefined} onExpired={refreshInbox} />
           )}
           <View style={styles.words}>

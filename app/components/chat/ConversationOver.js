@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { INBOX } from '../../navigation/conversationRoutes';
 import Button from '../Button';
 import Header from '../Header';
-import StateScreen from '../people/StateScreen';
+import StateScreen from '../StateScreen';
 import Reported from '../Reported';
 
 /** What is left of a line or chat: no name and no text. `onReport` is given while its evidence can still be copied. */
-export default function ConversationOver({ title, message, reported, onReport }) {
+export default function ConversationOver({ heading, title, message, reported, onReport }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <>
-      <Header leave="back" title={t('inbox.title')} />
+      <Header leave="back" title={heading} />
       <StateScreen
         icon="hourglass-outline"
         title={title}

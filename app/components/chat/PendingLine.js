@@ -9,13 +9,13 @@ import { declineLine, refreshInbox } from '../../stores/inbox';
 import { notify, notifyRefusal } from '../../stores/notice';
 import Countdown from '../Countdown';
 import Header from '../Header';
-import TitleRow from '../inbox/TitleRow';
-import Fact from '../people/Fact';
+import TitleRow from '../TitleRow';
+import Fact from '../Fact';
 import PersonSummary from '../people/PersonSummary';
 import SafetyButtons, { QuietButton } from '../people/SafetyButtons';
 import AboveKeyboard from './AboveKeyboard';
 import Bubble from './Bubble';
-import MessageComposer from './MessageComposer';
+import SendBar from '../SendBar';
 
 /** A line that is waiting: to be answered here, or by the person whom it was sent to. */
 export default function PendingLine({ opener }) {
@@ -48,8 +48,8 @@ export default function PendingLine({ opener }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={styles.block}>
-          <PersonSummary person={person} onExpired={refreshInbox} />
+        <View style={styles.intro}>
+          <PersonSummary intro person={person} onExpired={refreshInbox} />
         </View>
         <View style={[styles.block, styles.facts]}>
           <Fact icon="hourglass-outline">{t(mine ? 'chat.line.waiting' : 'chat.line.terms')}</Fact>
@@ -68,7 +68,7 @@ export default function PendingLine({ opener }) {
         </SafetyButtons>
       </ScrollView>
       {!mine && (
-        <MessageComposer
+        <SendBar
           draftId={id}
           label={t('chat.line.answer')}
           busy={answer.busy}
@@ -83,5 +83,6 @@ export default function PendingLine({ opener }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.sm, paddingTop: SPACE.lg },
   block: { paddingHorizontal: SPACE.lg },
-  facts: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACE.md, paddingTop: SPACE.lg },
+  intro: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xl, paddingBottom: SPACE.lg },
+  facts: { gap: SPACE.md },
 });

@@ -1,14 +1,12 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/look';
 import { useAction } from '../../hooks/useAction';
 import { useFetched } from '../../hooks/useFetched';
 import { fetchMailedToken, needsDemoKey } from '../../stores/demo';
 import { signInWithLink } from '../../stores/session';
-import AppText from '../AppText';
 import Button from '../Button';
-import Card from '../Card';
 import ErrorText from '../ErrorText';
 import DemoKeyForm from './DemoKeyForm';
 
@@ -18,18 +16,15 @@ export default function DemoLink({ email }) {
   const mailed = useFetched(useCallback(() => fetchMailedToken(email), [email]));
   const signIn = useAction(async () => signInWithLink(mailed.value ?? (await fetchMailedToken(email))));
   return (
-    <Card style={styles.card}>
-      <AppText tone="muted" center>
-        {t('demo.noMail')}
-      </AppText>
+    <View style={styles.link}>
       {needsDemoKey(mailed.refusal) ? (
         <DemoKeyForm onSaved={mailed.reload} />
       ) : (
         <Button icon="link" label={t('demo.openLink')} busy={signIn.busy} onPress={signIn.run} />
       )}
       <ErrorText>{signIn.refusal?.message}</ErrorText>
-    </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ card: { alignSelf: 'stretch', gap: SPACE.md, marginTop: SPACE.md } });
+const styles = StyleSheet.create({ link: { alignSelf: 'stretch', gap: SPACE.md, marginTop: SPACE.md } });

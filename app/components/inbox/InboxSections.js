@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/look';
 import { deadlineOf, findWith } from '../../utils/inboxChanges';
 import { ChatRow, EndedChatRow, LineRow, MatchRow, SuperLikesRow } from './rows';
-import SectionTitle from './SectionTitle';
+import SectionTitle from '../SectionTitle';
 
 const theirsThenSoonest = (a, b) => a.mine - b.mine || deadlineOf(a) - deadlineOf(b);
 const latestFirst = (a, b) => Date.parse(b.last_message.sent_at) - Date.parse(a.last_message.sent_at);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { RADIUS, SPACE } from '../../constants/look';
 import { useDirection } from '../../hooks/useDirection';
+import { useLargeText } from '../../hooks/useLargeText';
 import { themed } from '../../hooks/useLook';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -17,6 +18,7 @@ const ACTION_WIDTH = 96;
 export default function SwipeRow({ actions, children }) {
   const styles = useThemed();
   const direction = useDirection();
+  const large = useLargeText();
   const row = useRef(null);
   const [state, setState] = useState('closed');
   const open = state === 'open';
@@ -35,10 +37,12 @@ export default function SwipeRow({ actions, children }) {
                 onPress();
               }}
             >
-              <Icon name={icon} tone="danger" />
-              <AppText variant="label" tone="danger" center>
-                {label}
-              </AppText>
+              <Icon name={icon} size={large ? 36 : 20} tone="danger" />
+              {!large && (
+                <AppText variant="label" tone="danger" center>
+                  {label}
+                </AppText>
+              )}
             </Tappable>
           ))}
         </View>

@@ -12,7 +12,7 @@ const deleteAction = (detailKey, remove, onDone) => ({
   onPress: () => remove().then(onDone, notifyRefusal),
 });
 
-export const unmatchAction = (matchId) => ({
+export const unmatchAction = (matchId, onDone) => ({
   label: t('match.unmatch'),
   icon: 'heart-dislike-outline',
   danger: true,
@@ -22,7 +22,7 @@ export const unmatchAction = (matchId) => ({
       message: t('match.unmatchNote'),
       confirmLabel: t('match.unmatch'),
     };
-    if (await askToConfirm(question)) await unmatch(matchId).catch(notifyRefusal);
+    if (await askToConfirm(question)) await unmatch(matchId).then(onDone, notifyRefusal);
   },
 });
 

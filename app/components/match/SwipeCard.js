@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/look';
+import { useLargeText } from '../../hooks/useLargeText';
 import { themed } from '../../hooks/useLook';
 import { matchDeck } from '../../stores/people';
 import { swipeVerdict } from '../../utils/swipeVerdict';
@@ -37,6 +38,7 @@ function Stamp({ kind, x, y }) {
 /** A card that flies off right, left or up and then calls `onVerdict`. Its `ref` has `fling(kind)` for the buttons. */
 export default function SwipeCard({ ref, card, onTop, onVerdict }) {
   const styles = useThemed();
+  const large = useLargeText();
   const x = useSharedValue(0);
   const y = useSharedValue(0);
   const flung = useSharedValue(false);
@@ -73,7 +75,7 @@ export default function SwipeCard({ ref, card, onTop, onVerdict }) {
       <Animated.View style={[styles.card, moved]}>
         <PersonCover card={card} onExpired={matchDeck.refresh} style={styles.cover}>
           {Boolean(card.line) && (
-            <UserText tone="white" numberOfLines={3}>
+            <UserText tone="white" numberOfLines={large ? 1 : 3}>
               {card.line}
             </UserText>
           )}

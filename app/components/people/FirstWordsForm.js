@@ -7,7 +7,7 @@ import { sendLine, writeToHiddenChat, writeToMatch } from '../../stores/firstWor
 import { readText } from '../../utils/text';
 import Button from '../Button';
 import Field from '../Field';
-import Fact from './Fact';
+import Fact from '../Fact';
 
 const WAYS = {
   open: { kind: 'opener', send: (personId, contact, text) => sendLine(personId, text) },
@@ -28,18 +28,20 @@ export default function FirstWordsForm({ personId, contact, onRefused }) {
       <Field
         autoFocus
         multiline
+        grows
         autoComplete="off"
         kind={kind}
         label={t(`people.write.${kind}`)}
         placeholder={t('people.write.placeholder')}
         value={draft}
-        readOnly={!online || sending.busy}
+        readOnly={sending.busy}
+        paused={!online}
         onChangeText={(typed) => {
           setDraft(personId, typed);
           sending.clear();
         }}
         error={sending.refusal?.message}
-        hint={online ? undefined : t('chat.offline')}
+        hint={online ? undefined : t('common.offlineDraft')}
         inputStyle={styles.input}
       />
       <Button
@@ -55,4 +57,4 @@ export default function FirstWordsForm({ personId, contact, onRefused }) {
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 112 } });
+const styles = StyleSheet.create({ input: { minHeight: 112, maxHeight: 200 } });

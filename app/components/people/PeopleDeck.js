@@ -1,9 +1,12 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { SPACE } from '../../constants/look';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useLook } from '../../hooks/useLook';
 import { useFootSpace } from '../../hooks/useTabBarSpace';
 import RoundButton from '../RoundButton';
 import PersonCard from './PersonCard';
@@ -21,6 +24,8 @@ function leaveScrollingToTheCard(pan) {
 /** One card at a time. `index` is the card in front, which every button under the deck acts on. */
 export default function PeopleDeck({ cards, index, onMove }) {
   const { t } = useTranslation();
+  const { ground } = useLook().colors;
+  const large = useLargeText();
   const carousel = useRef(null);
   const [size, onLayout] = useLayoutSize();
   const paddingBottom = useFootSpace();
@@ -51,6 +56,7 @@ export default function PeopleDeck({ cards, index, onMove }) {
             )}
           />
         )}
+        <LinearGradient colors={[`${ground}00`, ground]} style={styles.fade} />
       </View>
       <View style={[styles.foot, { paddingBottom }]}>
         <WriteButton person={cards[index]} />
@@ -61,7 +67,7 @@ export default function PeopleDeck({ cards, index, onMove }) {
             disabled={index === 0}
             onPress={() => step(-1)}
           />
-          <SafetyButtons person={cards[index]} style={styles.deck} />
+          <SafetyButtons person={cards[index]} iconsOnly={large} style={styles.deck} />
           <RoundButton
             icon="chevron-forward"
             label={t('people.next')}
@@ -76,6 +82,7 @@ export default function PeopleDeck({ cards, index, onMove }) {
 
 const styles = StyleSheet.create({
   deck: { flex: 1 },
+  fade: { position: 'absolute', start: 0, end: 0, bottom: 0, height: SPACE.lg, pointerEvents: 'none' },
   foot: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
 });

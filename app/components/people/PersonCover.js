@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../../constants/look';
+import { useLargeText } from '../../hooks/useLargeText';
 import { themed, useLook } from '../../hooks/useLook';
 import { useStillPress } from '../../hooks/useStillPress';
 import AppText from '../AppText';
@@ -32,6 +33,7 @@ export default function PersonCover({ card, onEnlarge, onExpired, actions, style
   const { t } = useTranslation();
   const styles = useThemed();
   const { colors } = useLook();
+  const large = useLargeText();
   const press = useStillPress(onEnlarge);
   return (
     <View style={[styles.cover, style, { backgroundColor: colorOf(card, colors) }]}>
@@ -44,8 +46,8 @@ export default function PersonCover({ card, onEnlarge, onExpired, actions, style
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View aria-hidden style={styles.picture}>
-        {!card.photo && (
+      <View aria-hidden style={[styles.picture, large && styles.shortPicture]}>
+        {!card.photo && !large && (
           <Text allowFontScaling={false} style={[TYPE.title, styles.initial]}>
             {initialOf(card)}
           </Text>
@@ -63,9 +65,11 @@ export default function PersonCover({ card, onEnlarge, onExpired, actions, style
         </View>
         <View style={[styles.wrap, styles.baseline]}>
           <UserText
+            atStart
             variant={card.first_name.length > LONGEST_LARGE_NAME ? 'heading' : 'title'}
             tone="white"
             role="heading"
+            numberOfLines={actions ? undefined : 2}
           >
             {card.first_name}
           </UserText>
@@ -90,6 +94,7 @@ const useThemed = themed(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
   },
+  shortPicture: { flexBasis: 88 },
   initial: { fontSize: 120, lineHeight: 170, color: colors.white, opacity: 0.7 },
   dusk: { position: 'absolute', start: 0, end: 0, bottom: 0, height: 88 },
   foot: { flexShrink: 1, gap: SPACE.xs, padding: SPACE.lg, paddingTop: SPACE.xs, pointerEvents: 'none' },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/look';
+import { useLargeText } from '../../hooks/useLargeText';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Card from '../Card';
@@ -10,14 +11,16 @@ import Reported from '../Reported';
 import Tappable from '../Tappable';
 import UserText from '../UserText';
 
-/** A person's card in short, for screens that are about something else. `children` go under it. */
-export default function PersonSummary({ person, onExpired, children }) {
+/** A person's card in short, with `children` under it. As an `intro` it stands centred, above a conversation. */
+export default function PersonSummary({ person, intro, onExpired, children }) {
   const { t } = useTranslation();
+  const stacked = useLargeText() || intro;
   const { photo, first_name, age_range, line } = person;
-  const avatar = <Avatar person={person} size={64} onExpired={onExpired} />;
+  const Frame = intro ? View : Card;
+  const avatar = <Avatar person={person} size={intro ? 104 : 64} onExpired={onExpired} />;
   return (
-    <Card style={styles.card}>
-      <View style={styles.top}>
+    <Frame style={[styles.frame, intro && styles.centred]}>
+      <View style={[styles.top, !stacked && styles.beside]}>
         {photo ? (
           <Tappable label={t('common.enlargePhoto')} onPress={() => showPhoto({ photo, label: first_name })}>
             {avatar}
@@ -25,8 +28,10 @@ export default function PersonSummary({ person, onExpired, children }) {
         ) : (
           avatar
         )}
-        <View style={styles.who}>
-          <UserText variant="heading">{first_name}</UserText>
+        <View style={[styles.who, stacked && styles.centred]}>
+          <UserText atStart center={stacked} variant="heading">
+            {first_name}
+          </UserText>
           <View style={styles.facts}>
             <AppText tone="muted" direction="ltr">
               {age_range}
@@ -36,15 +41,21 @@ export default function PersonSummary({ person, onExpired, children }) {
         </View>
       </View>
       {person.reported && <Reported />}
-      {Boolean(line) && <UserText tone="muted">{line}</UserText>}
+      {Boolean(line) && (
+        <UserText tone="muted" center={stacked}>
+          {line}
+        </UserText>
+      )}
       {children}
-    </Card>
+    </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.md },
-  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  who: { flex: 1, alignItems: 'flex-start' },
+  frame: { gap: SPACE.md },
+  centred: { alignItems: 'center' },
+  top: { maxWidth: '100%', alignItems: 'center', gap: SPACE.md },
+  beside: { flexDirection: 'row' },
+  who: { flexShrink: 1, maxWidth: '100%' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
 });

@@ -4,25 +4,28 @@ import { SPACE } from '../../constants/look';
 import { usePersonActions } from '../../hooks/usePersonActions';
 import { useSafety } from '../../hooks/useSafety';
 import Button from '../Button';
+import RoundButton from '../RoundButton';
 
 export const QuietButton = (props) => <Button compact kind="plain" style={styles.button} {...props} />;
+const QuietIcon = (props) => <RoundButton kind="plain" size={56} {...props} />;
 
 /** Block and Report, after any `children`. The report is of the person, or of the `opener` if one is given. */
-export default function SafetyButtons({ person, opener, style, children }) {
+export default function SafetyButtons({ person, opener, iconsOnly, onBlocked, style, children }) {
   const { t } = useTranslation();
   const { block } = usePersonActions();
   const { report } = useSafety();
   const { id, reported } = opener ?? person;
+  const Action = iconsOnly ? QuietIcon : QuietButton;
   return (
     <View style={[styles.row, style]}>
       {children}
-      <QuietButton icon="ban-outline" label={t('safety.block')} onPress={() => block(person)} />
+      <Action
+        icon="ban-outline"
+        label={t('safety.block')}
+        onPress={async () => (await block(person)) && onBlocked?.()}
+      />
       {!reported && (
-        <QuietButton
-          icon="flag-outline"
-          label={t('safety.report')}
-          onPress={() => report(opener ? 'opener' : 'user', id)}
-        />
+        <Action icon="flag-outline" label={t('safety.report')} onPress={() => report(opener ? 'opener' : 'user', id)} />
       )}
     </View>
   );

@@ -5,7 +5,7 @@ import { themed } from '../../hooks/useLook';
 import Photo from '../Photo';
 import TimeAgo from '../TimeAgo';
 import UserText from '../UserText';
-import SectionTitle from '../inbox/SectionTitle';
+import SectionTitle from '../SectionTitle';
 
 /** What a person has pinned here under their name. */
 export default function WallPosts({ posts, onExpired }) {

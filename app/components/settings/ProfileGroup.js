@@ -35,7 +35,9 @@ export default function ProfileGroup({ user }) {
       <View style={styles.who}>
         <PhotoButton user={user} onChosen={savePhoto} />
         <View style={styles.words}>
-          <UserText variant="heading">{user.first_name}</UserText>
+          <UserText atStart variant="heading">
+            {user.first_name}
+          </UserText>
           <AppText variant="small" tone="faint">
             {t('account.shownAs', { range: isolate(user.age_range) })}
           </AppText>

@@ -15,7 +15,9 @@ export default function Byline({ item, size = 36, onExpired, children }) {
     <View style={styles.row}>
       <Avatar person={author} size={size} onExpired={onExpired} />
       <View style={styles.words}>
-        <UserText variant="strong">{author?.first_name ?? t('common.anonymous')}</UserText>
+        <UserText atStart variant="strong">
+          {author?.first_name ?? t('common.anonymous')}
+        </UserText>
         {mine && !author && (
           <AppText variant="caption" tone="accent">
             {t('wall.yours')}

@@ -13,7 +13,7 @@ export default function DraftPhoto({ photo, disabled, onChange }) {
   if (photo) {
     return (
       <View>
-        <Image source={photo.uri} alt={t('wall.composer.yourPhoto')} style={styles.photo} />
+        <Image source={photo.uri} accessibilityLabel={t('wall.composer.yourPhoto')} style={styles.photo} />
         <RoundButton
           icon="close"
           kind="white"

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { COLUMN_WIDTH, SPACE, TOUCH_TARGET } from '../../constants/look';
+import { COLUMN_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/look';
+import { useLook } from '../../hooks/useLook';
 import { useOnline } from '../../services/network';
 import { refreshFacesSoon, useWall } from '../../stores/wall';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
+import Icon from '../Icon';
 import Tappable from '../Tappable';
 
 const FACE = 48;
@@ -15,6 +17,7 @@ const MARGINS = 4 * SPACE.lg;
 export default function Faces() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const { colors } = useLook();
   const online = useOnline();
   const faces = useWall((wall) => wall.faces);
   const peopleCount = useWall((wall) => wall.peopleCount);
@@ -26,6 +29,9 @@ export default function Faces() {
   if (faces.length === 0) {
     return (
       <View style={styles.row}>
+        <View style={[styles.seat, { borderColor: colors.outline }]}>
+          <Icon name="people-outline" tone="faint" />
+        </View>
         <AppText variant="small" tone="faint">
           {t('wall.alone')}
         </AppText>
@@ -55,5 +61,15 @@ export default function Faces() {
 
 const styles = StyleSheet.create({
   row: { minHeight: FACE, flexDirection: 'row', alignItems: 'center', gap: GAP },
+  seat: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    marginEnd: GAP,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+  },
   more: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

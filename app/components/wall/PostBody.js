@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/look';
 import { loadThread, useThreads } from '../../stores/posts';
+import { useWall } from '../../stores/wall';
 import Photo from '../Photo';
 import { showPhoto } from '../PhotoViewer';
 import Pill from '../Pill';
@@ -12,6 +13,13 @@ import Byline from './Byline';
 /** A photo's shape on the wall, kept between upright 4:5 and wide 2:1. */
 const frameOf = ({ width, height }) => ({ aspectRatio: Math.min(2, Math.max(0.8, width / height)) });
 
+/** An answer outlasts its prompt, and should not seem to answer the one that is showing. */
+function PromptTag({ promptId }) {
+  const { t } = useTranslation();
+  const current = useWall((wall) => wall.prompt?.id === promptId);
+  return <Pill kind={current ? 'accent' : 'neutral'} label={t(current ? 'wall.promptTag' : 'wall.earlierPromptTag')} />;
+}
+
 export default function PostBody({ post, thumb }) {
   const { t } = useTranslation();
   const { photo } = post;
@@ -20,7 +28,7 @@ export default function PostBody({ post, thumb }) {
   return (
     <View style={styles.body}>
       <Byline item={post} onExpired={renew}>
-        {post.prompt_id && <Pill label={t('wall.promptTag')} />}
+        {post.prompt_id && <PromptTag promptId={post.prompt_id} />}
       </Byline>
       {Boolean(post.text) && <UserText>{post.text}</UserText>}
       {photo && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '../../constants/look';
+import { useOnline } from '../../services/network';
 import { useHere } from '../../stores/here';
 import { useWall } from '../../stores/wall';
 import AppText from '../AppText';
@@ -17,15 +18,15 @@ const LONG_NAME = 20;
 /** The cover, the venue with its faces, and the prompt. */
 export default function WallTop() {
   const { t } = useTranslation();
+  const online = useOnline();
   const name = useHere((here) => here.venue?.name);
   const prompt = useWall((wall) => wall.prompt);
   const hereCount = useWall((wall) => wall.hereCount);
   return (
     <View style={styles.top}>
-      <Sky height={136} orbTop={16} />
-      <View style={styles.corner}>
-        <DemoButton />
-      </View>
+      {/* Offline, a banner lies over the top of the sky. */}
+      <Sky height={136} orbTop={16} overcast={!online} />
+      <View style={styles.corner}>{online && <DemoButton />}</View>
       <Card style={styles.venue}>
         <View style={styles.status}>
           <Pill icon="location" label={t('wall.youAreHere')} />
@@ -35,7 +36,7 @@ export default function WallTop() {
             </AppText>
           )}
         </View>
-        <UserText variant={name?.length > LONG_NAME ? 'heading' : 'title'} role="heading" style={styles.name}>
+        <UserText atStart variant={name?.length > LONG_NAME ? 'heading' : 'title'} role="heading" style={styles.name}>
           {name}
         </UserText>
         {prompt && <Faces />}
@@ -49,7 +50,7 @@ const styles = StyleSheet.create({
   top: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   corner: { minHeight: TOUCH_TARGET + SPACE.xs, alignItems: 'flex-start' },
   venue: { gap: 6, paddingVertical: 14 },
-  name: { alignSelf: 'flex-start', marginBottom: 2 },
+  name: { marginBottom: 2 },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

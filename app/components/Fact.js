@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants/look';
-import AppText from '../AppText';
-import Icon from '../Icon';
+import { SPACE } from '../constants/look';
+import AppText from './AppText';
+import Icon from './Icon';
 
 /** One quiet sentence about what happens next. */
 export default function Fact({ icon, children }) {

@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../../constants/look';
-import { themed } from '../../hooks/useLook';
-import AppText from '../AppText';
-import Icon from '../Icon';
-import RoundButton from '../RoundButton';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../constants/look';
+import { useLargeText } from '../hooks/useLargeText';
+import { themed } from '../hooks/useLook';
+import AppText from './AppText';
+import Icon from './Icon';
+import RoundButton from './RoundButton';
 
-/** A quiet notice just above the composer. */
+/** A quiet notice just above a SendBar. */
 export default function Strip({ icon, urgent, onDismiss, children }) {
   const { t } = useTranslation();
   const styles = useThemed();
+  const large = useLargeText();
   return (
     <View aria-live="polite" style={[styles.strip, urgent && styles.urgent, onDismiss && styles.dismissible]}>
-      <Icon name={icon} tone={urgent ? 'urgent' : 'accent'} />
+      {!large && <Icon name={icon} tone={urgent ? 'urgent' : 'accent'} />}
       <AppText variant="small" tone={urgent ? 'urgent' : 'text'} style={styles.words}>
         {children}
       </AppText>
@@ -28,7 +30,7 @@ const useThemed = themed(({ card, colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    marginHorizontal: SPACE.lg,
+    marginHorizontal: SPACE.md,
     marginTop: SPACE.xs,
     paddingHorizontal: 14,
     borderRadius: RADIUS.lg,

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import EmptyState from '../EmptyState';
+import EmptyState from './EmptyState';
 
 /** An EmptyState that fills a screen, and scrolls when large text makes it taller than that. */
 export default function StateScreen(props) {
