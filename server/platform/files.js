@@ -2,7 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { access, constants, open, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import pLimit from 'p-limit';
 import { bucketStore } from './bucket.js';
+
+// Syncs made together share one commit of the disk's journal. More would only queue ahead of requests' own files.
+const REMOVALS_AT_ONCE = 4;
 
 const nullIfMissing = (error) => (error.code === 'ENOENT' ? null : Promise.reject(error));
 
@@ -18,6 +22,11 @@ function folderStore(folder, { shred }) {
     await writeFile(path, randomBytes((await stat(path)).size), { flag: 'r+', flush: true });
   }
 
+  async function removeOne(path) {
+    if (shred) await overwrite(path).catch(nullIfMissing);
+    await rm(path, { force: true });
+  }
+
   return {
     async put(name, bytes) {
       await writeFile(join(folder, name), bytes, { mode: 0o600, flush: true });
@@ -25,11 +34,8 @@ function folderStore(folder, { shred }) {
     },
     get: (name) => readFile(join(folder, name)).catch(nullIfMissing),
     async remove(names) {
-      // One at a time, which leaves the thread pool free for requests.
-      for (const path of names.map((name) => join(folder, name))) {
-        if (shred) await overwrite(path).catch(nullIfMissing);
-        await rm(path, { force: true });
-      }
+      const limit = pLimit(REMOVALS_AT_ONCE);
+      await Promise.all(names.map((name) => limit(removeOne, join(folder, name)))).finally(limit.clearQueue);
       await syncFolder();
     },
     check: () => access(folder, constants.W_OK),
