@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { Validator } from '@seriousme/openapi-schema-validator';
 import { ROUTES } from '../app.js';
 import { readConfig } from '../config.js';
 import { RATE_LIMITS } from '../platform/rateLimits.js';
@@ -122,7 +123,7 @@ test('metrics are on their own port and name routes, not ids', async (t) => {
   await world.guest.refused('404 not_found', 'GET', '/metrics');
 });
 
-test('the association files name the app, and the OpenAPI description has every route', async (t) => {
+test('the association files name the app, and the OpenAPI description is valid and has every route', async (t) => {
   const fingerprint = Array(32).fill('AB').join(':');
   const { guest } = await createWorld(t, { appleTeamId: 'ABCDE12345', androidCertificates: [fingerprint] });
   assert.deepEqual((await guest.get('/.well-known/apple-app-site-association')).applinks.details, [
@@ -131,7 +132,9 @@ test('the association files name the app, and the OpenAPI description has every 
   const [{ target }] = await guest.get('/.well-known/assetlinks.json');
   assert.deepEqual([target.package_name, target.sha256_cert_fingerprints], ['app.hena.mobile', [fingerprint]]);
 
-  const { paths } = await guest.get('/openapi.json');
+  const description = await guest.get('/openapi.json');
+  assert.deepEqual(await new Validator().validate(description), { valid: true });
+  const { paths } = description;
   for (const { method, url } of ROUTES) assert.ok(paths[url.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()], url);
   assert.deepEqual(paths['/auth/email'].post.requestBody.content['application/json'].schema.required, ['email']);
 });
