@@ -25,7 +25,7 @@ if (process.env.CI && leftOut.length > 0) throw new Error(`CI may not leave out 
 setUp();
 run('ESLint', 'npm exec -- eslint --max-warnings 0 .');
 run('Prettier', 'npm exec -- prettier --check .');
-run('Rules, and the server on SQLite', nodeTests('rules', 'server'), { TEST_DATABASE_URL: '' });
+run('Rules, and the server on SQLite', nodeTests('rules', 'bench/presence', 'server'), { TEST_DATABASE_URL: '' });
 if (postgresUrl) run('The server on PostgreSQL', nodeTests('server'));
 run('The app under the iOS and Android presets', 'npm test -w app', { EXPO_OFFLINE: '1' });
 if (chromiumPath) run('The app and the console in Chromium', 'npm exec -- playwright test');
