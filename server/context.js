@@ -70,3 +70,13 @@ export async function openHena(config, { clock = createClock(), log = createLog(
   }
   return hena;
 }
+
+/** Opens `hena` for the length of `work(hena)`, as an operator's command does. */
+export async function withHena(config, work) {
+  const hena = await openHena(config);
+  try {
+    return await work(hena);
+  } finally {
+    await hena.close();
+  }
+}

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { endWithThisProcess } from '../../server/testing/programs.js';
 
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 
@@ -11,7 +11,7 @@ export async function launchHena(args, env = {}, cli = CLI) {
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const exited = endWithThisProcess(child);
   const output = [];
   const url = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {

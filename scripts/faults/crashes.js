@@ -6,7 +6,7 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { launchHena } from '../../e2e/support/server.js';
 import { CHAT_LIFE, POSTS_PER_HOUR } from '../../rules/limits.js';
 import { readConfig } from '../../server/config.js';
-import { openHena } from '../../server/context.js';
+import { withHena } from '../../server/context.js';
 import { advanceClock } from '../../server/demo/timeTravel.js';
 import { seatPair } from './cast.js';
 
@@ -40,8 +40,7 @@ async function readAll(member, path, cursorName, list) {
 
 /** Kills the server mid-write, again and again, then lets the chat's deadline pass while it is down. */
 export async function crashUnderLoad(dataDir, env) {
-  const launch = (port) =>
-    launchHena(['demo', '--empty', '--data', dataDir, '--port', port], { RATE_LIMIT_FACTOR: '1000', ...env });
+  const launch = (port) => launchHena(['demo', '--empty', '--data', dataDir, '--port', port], env);
   let server = await launch('0');
   const { port } = new URL(server.url);
   try {
@@ -67,9 +66,10 @@ export async function crashUnderLoad(dataDir, env) {
     assert.deepEqual((await readAll(first, wall, 'before', 'posts')).sort(), posted.sort());
 
     await server.stop('SIGKILL');
-    const offline = await openHena(readConfig('task', { data: dataDir }, env));
-    await offline.jobs.stop();
-    await advanceClock(offline, CHAT_LIFE).finally(offline.close);
+    await withHena(readConfig('task', { data: dataDir }, env), async (offline) => {
+      await offline.jobs.stop();
+      await advanceClock(offline, CHAT_LIFE);
+    });
     assert.equal(readdirSync(join(dataDir, 'keys')).length, 1);
     server = await launch(port);
     await hena.advance(0);

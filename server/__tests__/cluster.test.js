@@ -6,13 +6,14 @@ import { CHAT_LIFE, FADE_AFTER, MINUTE, SECOND } from '../../rules/limits.js';
 import { backUp } from '../backup/backup.js';
 import { restore } from '../backup/restore.js';
 import { readConfig } from '../config.js';
+import { withHena } from '../context.js';
 import { addModerator } from '../moderation/staff.js';
 import { photoFiles } from '../photos/photos.js';
 import { connectBucket } from '../platform/bucket.js';
 import { openFiles } from '../platform/files.js';
 import { RATE_LIMITS } from '../platform/rateLimits.js';
 import { connectSocket, createClient, onboard, sessionFor, upload } from '../testing/client.js';
-import { asOperator, MISSING_PROGRAMS, startCluster } from '../testing/cluster.js';
+import { MISSING_PROGRAMS, startCluster } from '../testing/cluster.js';
 import { POSTGRES_URL } from '../testing/databases.js';
 import { eventually } from '../testing/programs.js';
 import { filesUnder } from '../testing/traces.js';
@@ -46,7 +47,7 @@ test('two instances on PostgreSQL, Redis and S3 act as one', { skip, timeout: 9 
   const step = (name, run) => t.test(name, { timeout: 2 * MINUTE }, run);
   const { venue } = await a.post('/dev/venues', { name: 'Café', ...CAFE });
   const [nour, salma, dina] = [await visitor(a, 'Nour'), await visitor(b, 'Salma'), await visitor(a, 'Dina')];
-  await asOperator(config, (hena) => addModerator(hena, 'nour@example.com'));
+  await withHena(config, (hena) => addModerator(hena, 'nour@example.com'));
   const pin = (user, text, more) => user.post('/posts', { venue_id: venue.id, text, anonymous: false, ...more });
   const editVenue = (active) =>
     nour.put(`/mod/venues/${venue.id}`, {
@@ -125,7 +126,7 @@ test('two instances on PostgreSQL, Redis and S3 act as one', { skip, timeout: 9 
     const line = { to_id: salma.id, venue_id: venue.id, text: 'Hello' };
     const { opener } = await causing(socket, 'opener:new', () => nour.post('/openers', line));
     ({ chat } = await salma.post(`/openers/${opener.id}/answer`, { text: 'Hi' }));
-    keyId = await asOperator(config, async ({ db }) => {
+    keyId = await withHena(config, async ({ db }) => {
       return (await db.query.selectFrom('chats').select('key_id').executeTakeFirst()).key_id;
     });
     await socket.heard();
@@ -135,11 +136,11 @@ test('two instances on PostgreSQL, Redis and S3 act as one', { skip, timeout: 9 
 
   await step('a backup takes the photos from the bucket and no key, and restores into another bucket', async () => {
     const backup = join(dir, 'backup');
-    await asOperator(config, (hena) => backUp(hena, backup));
+    await withHena(config, (hena) => backUp(hena, backup));
     assert.ok(!filesUnder(backup).some((file) => file.includes(keyId)));
     const other = readConfig('task', { data: join(dir, 'restored') }, { S3_URL: `${files.url}-restored` });
     await connectBucket(other.s3Url)('PUT', '');
-    await asOperator(other, (hena) => restore(hena, backup));
+    await withHena(other, (hena) => restore(hena, backup));
     for (const name of photoFiles(photo.id)) {
       assert.ok((await openFiles(other, 'photos').get(name)).equals(await openFiles(config, 'photos').get(name)));
     }
@@ -204,8 +205,8 @@ test('two instances on PostgreSQL, Redis and S3 act as one', { skip, timeout: 9 
 
   await step('at the deadline the key leaves the bucket, and memory with or without word of it', async () => {
     const deaf = { ...config, redisUrl: undefined };
-    await asOperator(config, ({ keys }) =>
-      asOperator(deaf, async ({ keys: unaware }) => {
+    await withHena(config, ({ keys }) =>
+      withHena(deaf, async ({ keys: unaware }) => {
         for (const keyring of [keys, unaware]) assert.equal((await keyring.get(keyId)).length, 32);
         await causing(socket, 'chat:ended', () => advance(b, CHAT_LIFE));
         await eventually(async () => assert.equal(await keys.get(keyId), undefined), 30 * SECOND);

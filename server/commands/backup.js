@@ -3,21 +3,18 @@ import { join } from 'node:path';
 import { backUp } from '../backup/backup.js';
 import { restore } from '../backup/restore.js';
 import { readConfig } from '../config.js';
-import { openHena } from '../context.js';
+import { withHena } from '../context.js';
 import { SetupError } from '../platform/setupError.js';
 
 async function transfer(config, work, dir) {
-  const hena = await openHena(config);
   try {
-    const manifest = await work(hena, dir);
+    const manifest = await withHena(config, (hena) => work(hena, dir));
     const rows = Object.values(manifest.rows).reduce((sum, count) => sum + count, 0);
     const missing = manifest.missing_photo_files;
     if (missing > 0) console.error(`${missing} photo files were not in the photo store when the backup was made.`);
     return `${rows} rows and ${manifest.photo_files} photo files`;
   } catch (error) {
     throw error.syscall && error.path ? new SetupError(`Cannot use ${error.path} (${error.code}).`) : error;
-  } finally {
-    await hena.close();
   }
 }
 

@@ -1,6 +1,6 @@
 import { readEmail } from '../../rules/account.js';
 import { readConfig } from '../config.js';
-import { openHena } from '../context.js';
+import { withHena } from '../context.js';
 import { addModerator, removeModerator } from '../moderation/staff.js';
 import { SetupError } from '../platform/setupError.js';
 import { addVenueCommands } from './venues.js';
@@ -8,12 +8,7 @@ import { addVenueCommands } from './venues.js';
 const withAddress = (task) => async (typed, options) => {
   const email = readEmail(typed);
   if (!email) throw new SetupError(`“${typed}” does not look like an email address.`);
-  const hena = await openHena(readConfig('task', options));
-  try {
-    console.log(await task(hena, email));
-  } finally {
-    await hena.close();
-  }
+  console.log(await withHena(readConfig('task', options), (hena) => task(hena, email)));
 };
 
 async function add(hena, email) {

@@ -1,20 +1,13 @@
 import { readFile } from 'node:fs/promises';
+import { NEIGHBOUR_M } from '../../rules/moderation.js';
 import { readConfig } from '../config.js';
 import { openHena } from '../context.js';
 import { importVenues } from '../moderation/venues/importing.js';
-import { NEIGHBOUR_M } from '../moderation/venues/neighbours.js';
 import { Refusal } from '../platform/refusal.js';
 import { SetupError } from '../platform/setupError.js';
 
-const PROGRESS_EVERY = 10_000;
-
-function progressPrinter() {
-  const printed = {};
-  return (stage, done, total) => {
-    if (done < (printed[stage] ?? 0) + PROGRESS_EVERY) return;
-    printed[stage] = done - (done % PROGRESS_EVERY);
-    console.error(`${stage}: ${Math.round((100 * done) / total)}%`);
-  };
+function printProgress(stage, percent) {
+  if (percent % 10 === 0) console.error(`${stage}: ${percent}%`);
 }
 
 function printResult({ added, existing, problems, neighbours }, preview) {
@@ -35,7 +28,7 @@ async function importFile(file, options) {
   const hena = await openHena(readConfig('task', options));
   try {
     const { preview } = options;
-    printResult(await importVenues(hena, bytes, { preview, onProgress: progressPrinter() }), preview);
+    printResult(await importVenues(hena, bytes, { preview, onProgress: printProgress }), preview);
   } catch (error) {
     throw error instanceof Refusal ? new SetupError(error.describe('en').message) : error;
   } finally {

@@ -3,19 +3,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { launchHena } from '../../e2e/support/server.js';
 import { readConfig } from '../config.js';
-import { openHena } from '../context.js';
 import { createClient } from './client.js';
 import { createPostgresDatabase } from './databases.js';
 import { isInstalled, prepareRedis, prepareSeaweed } from './programs.js';
 import { relayTo } from './relay.js';
 
 export const MISSING_PROGRAMS = ['redis-server', 'weed'].filter((program) => !isInstalled(program));
-
-/** Opens storage as an operator's command does, for the length of `work(hena)`. */
-export async function asOperator(config, work) {
-  const hena = await openHena(config);
-  return work(hena).finally(hena.close);
-}
 
 /** A database, a Redis and a bucket of its own, on which `launch` starts instances. `stop` ends and removes them all. */
 export async function startCluster() {
@@ -31,10 +24,10 @@ export async function startCluster() {
   }
 
   /** A demo instance as its own process, and a signed-out client of it. `lines` are its own, one to each service. */
-  async function launch() {
+  async function launch(settings) {
     const [database, redis, files] = await Promise.all(Object.values(urls).map(relayTo));
     const env = { DATABASE_URL: database.url, REDIS_URL: redis.url, S3_URL: files.url, LOG_LEVEL: 'silent' };
-    const instance = await launchHena(['demo', '--empty', '--port', '0', '--data', dir], env);
+    const instance = await launchHena(['demo', '--empty', '--port', '0', '--data', dir], { ...env, ...settings });
     running.push(instance);
     return {
       ...instance,

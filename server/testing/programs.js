@@ -40,13 +40,22 @@ export async function eventually(attempt, within = 2 * MINUTE) {
   }
 }
 
+const children = new Set();
+process.on('exit', () => children.forEach((child) => child.kill('SIGKILL')));
+
+/** Keeps a child from outliving a run that fails or gives up. Resolves when the child has exited. */
+export function endWithThisProcess(child) {
+  children.add(child);
+  return once(child, 'exit').finally(() => children.delete(child));
+}
+
 /** A program that can be started and killed more than once. `ready` throws until it answers. */
 function program(command, args, cwd, ready) {
   let child, exited;
   return {
     async start() {
       child = spawn(command, args, { cwd, stdio: 'ignore' });
-      exited = once(child, 'exit');
+      exited = endWithThisProcess(child);
       await eventually(ready);
     },
     async stop() {

@@ -7,7 +7,7 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { readConfig } from '../../config.js';
-import { openHena } from '../../context.js';
+import { openHena, withHena } from '../../context.js';
 import { photoFiles } from '../../photos/photos.js';
 import { MIGRATIONS } from '../../platform/migrations/index.js';
 import { startServer } from '../../start.js';
@@ -44,8 +44,8 @@ const run = ({ dataDir, databaseUrl }, ...words) =>
     env: { PATH: process.env.PATH, DATABASE_URL: databaseUrl },
   });
 
-async function busyWorld(t) {
-  const world = await createWorld(t);
+async function busyWorld(t, kind) {
+  const world = await createWorld(t, kind === 'SQLite' ? { databaseUrl: undefined } : {});
   const [mona, sara] = await world.visitors('Mona', 'Sara');
   const photo = await mona.photo();
   const post = await mona.pin('قهوة "مظبوط"\nيا جماعة\u2028هنا', { photo_id: photo.id });
@@ -61,8 +61,10 @@ async function editManifest(dir, edit) {
 const rowsOf = ({ db }, table) => db.query.selectFrom(table).selectAll().orderBy('id').execute();
 
 for (const kind of KINDS) {
-  test(`a running server's backup restores into ${kind}, without chats or presence`, async (t) => {
-    const { world, mona, photo, chat } = await busyWorld(t);
+  const source = KINDS.find((other) => other !== kind) ?? kind;
+
+  test(`a running server's backup of ${source} restores into ${kind}, without chats or presence`, async (t) => {
+    const { world, mona, photo, chat } = await busyWorld(t, source);
     const { hena, config, dir } = await emptyStorage(t, kind);
     assert.match((await run(world.hena.config, 'backup', dir)).stdout, /2 photo files/);
     assert.deepEqual((await readdir(dir)).sort(), ['manifest.json', 'photos', 'tables']);
@@ -89,8 +91,35 @@ for (const kind of KINDS) {
     await assert.rejects(backUp(world.hena, dir), /not empty/);
   });
 
+  test(`a backup of ${kind} taken under writes is of one moment, and holds up no writer`, async (t) => {
+    const { world, mona } = await busyWorld(t, kind);
+    const { hena, dir } = await emptyStorage(t, kind);
+    const tables = ['users', 'posts', 'comments'];
+    const before = await Promise.all(tables.map((table) => rowsOf(world.hena, table)));
+
+    // The backup stops at the first row that it reads, until the server has taken more writes.
+    let meanwhile;
+    async function write() {
+      await mona.comment(await (await world.visitor('Late')).pin('Too late'), 'Much too late');
+    }
+    const pausing = {
+      transformQuery: ({ node }) => node,
+      async transformResult({ result }) {
+        if (result.rows.length > 0) await (meanwhile ??= write());
+        return result;
+      },
+    };
+    await withHena(world.hena.config, ({ db, ...rest }) =>
+      backUp({ ...rest, db: { kind: db.kind, query: db.query.withPlugin(pausing) } }, dir),
+    );
+
+    await restore(hena, dir);
+    assert.deepEqual(await Promise.all(tables.map((table) => rowsOf(hena, table))), before);
+    assert.equal((await rowsOf(world.hena, 'comments')).length, before[2].length + 1);
+  });
+
   test(`a damaged or newer backup leaves ${kind} empty, and an older one is migrated`, async (t) => {
-    const { world, photo } = await busyWorld(t);
+    const { world, photo } = await busyWorld(t, kind);
     const { hena, dir } = await emptyStorage(t, kind);
     await assert.rejects(restore(hena, dir), /not a finished backup/);
     await backUp(world.hena, dir);
