@@ -8,6 +8,7 @@ import { launchHena } from '../e2e/support/server.js';
 import { ROOT, run } from './run.js';
 
 const scratch = mkdtempSync(join(tmpdir(), 'hena-package-'));
+process.on('exit', () => rmSync(scratch, { recursive: true }));
 
 async function check(name, source) {
   const folder = join(scratch, name);
@@ -34,4 +35,3 @@ async function check(name, source) {
 run('Packing', `npm pack --silent --pack-destination "${scratch}"`);
 await check('tarball', join(scratch, readdirSync(scratch)[0]));
 await check('repository', `git+${pathToFileURL(ROOT)}`);
-rmSync(scratch, { recursive: true });
