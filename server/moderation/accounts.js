@@ -28,9 +28,8 @@ export async function listDeletions({ db }, after) {
     db.query
       .selectFrom('deletion_requests')
       .leftJoin('users', 'users.id', 'deletion_requests.user_id')
-      .select(['deletion_requests.id', 'email', 'state', 'requested_at', 'erase_at'])
-      .orderBy('requested_at', 'desc')
-      .orderBy('deletion_requests.id'),
+      .select(['deletion_requests.id', 'email', 'state', 'requested_at', 'erase_at']),
+    { table: 'deletion_requests', time: 'requested_at' },
     after,
   );
   const requests = rows.map((row) => ({ ...row, requested_at: iso(row.requested_at), erase_at: iso(row.erase_at) }));

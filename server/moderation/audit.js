@@ -30,9 +30,8 @@ export async function listAudit({ db }, after) {
       .leftJoin('users as moderator', 'moderator.id', 'audit.moderator_id')
       .leftJoin('users as subject', 'subject.id', 'audit.subject_id')
       .select(['audit.id', 'action', 'detail', 'audit.created_at'])
-      .select(['moderator.email as moderator', 'subject.email as subject'])
-      .orderBy('audit.created_at', 'desc')
-      .orderBy('audit.id', 'desc'),
+      .select(['moderator.email as moderator', 'subject.email as subject']),
+    { table: 'audit', time: 'created_at' },
     after,
   );
   const entries = rows.map((row) => ({
@@ -54,4 +53,14 @@ export async function earlierActions(db, userId) {
     .limit(EARLIER_SHOWN)
     .execute();
   return rows.map((row) => ({ ...row, created_at: iso(row.created_at) }));
+}
+
+export async function lastSuspendedAt(db, userId) {
+  const { at } = await db.query
+    .selectFrom('audit')
+    .select(({ fn }) => fn.max('created_at').as('at'))
+    .where('subject_id', '=', userId)
+    .where('action', '=', 'suspend')
+    .executeTakeFirst();
+  return at ?? -Infinity;
 }

@@ -6,8 +6,10 @@ import { earlierActions } from './audit.js';
 import { readPage } from './paging.js';
 import { decisionsFor } from './review.js';
 
-const OPEN = sql`state = 'open'`;
 const REPORTS_SHOWN = 50;
+
+const openReports = (db) => db.query.selectFrom('reports').where(sql`state = 'open'`);
+const countOf = async (reports) => (await reports.select(sql`count(*)`.as('count')).executeTakeFirst()).count;
 
 /** Each different copy once: a profile can change, and a chat go on, between two reports. */
 async function distinctCopies(hena, reports) {
@@ -30,23 +32,16 @@ async function presentSide(hena, reports) {
   };
 }
 
-async function presentTarget(hena, { target_id: id, target_type: type, count, since }) {
-  const { query } = hena.db;
-  const reports = await query
-    .selectFrom('reports')
-    .selectAll()
-    .where('target_id', '=', id)
-    .where(OPEN)
-    .orderBy('created_at')
-    .limit(REPORTS_SHOWN)
-    .execute();
-  const post = await query.selectFrom('posts').select('state').where('id', '=', id).executeTakeFirst();
+async function presentTarget(hena, { target_id: id, target_type: type, created_at: since }) {
+  const onTarget = openReports(hena.db).where('target_id', '=', id);
+  const reports = await onTarget.selectAll().orderBy('created_at').limit(REPORTS_SHOWN).execute();
+  const post = await hena.db.query.selectFrom('posts').select('state').where('id', '=', id).executeTakeFirst();
   // A chat has two sides when its members report each other. Everything else has one.
   const subjects = new Set(reports.map((report) => report.subject_id));
   const sides = [...subjects].map((subject) => reports.filter((report) => report.subject_id === subject));
   return {
     type,
-    count,
+    count: await countOf(onTarget),
     since: iso(since),
     waited_ms: hena.clock.now() - since,
     post_state: post?.state ?? null,
@@ -55,24 +50,22 @@ async function presentTarget(hena, { target_id: id, target_type: type, count, si
   };
 }
 
+const IS_FIRST_ON_TARGET = sql`not exists (select 1 from reports earlier
+  where earlier.target_id = reports.target_id and earlier.state = 'open'
+    and (earlier.created_at, earlier.id) < (reports.created_at, reports.id))`;
+
 /** Open reports by target, oldest first. Neither the venue nor the reporter is given: both tell who was where. */
 export async function listQueue(hena, after) {
   const { rows, next } = await readPage(
-    hena.db.query
-      .selectFrom('reports')
-      .select(({ fn }) => [
-        'target_id',
-        fn.min('target_type').as('target_type'),
-        fn.countAll().as('count'),
-        fn.min('created_at').as('since'),
-      ])
-      .where(OPEN)
-      .groupBy('target_id')
-      .orderBy('since')
-      .orderBy('target_id'),
+    openReports(hena.db).select(['id', 'target_id', 'target_type', 'created_at']).where(IS_FIRST_ON_TARGET),
+    { table: 'reports', time: 'created_at', direction: 'asc' },
     after,
   );
   const targets = await Promise.all(rows.map((row) => presentTarget(hena, row)));
   // Another moderator may have closed one between the two reads.
-  return { targets: targets.filter(({ sides }) => sides.length > 0), next };
+  return {
+    targets: targets.filter(({ sides }) => sides.length > 0),
+    next,
+    waiting: await countOf(openReports(hena.db)),
+  };
 }

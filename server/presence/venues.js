@@ -1,20 +1,38 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as breathe } from 'node:timers/promises';
 import { readSetting, writeSetting } from '../platform/settings.js';
 import { announceLeaving } from './announce.js';
 import { fadePresences } from './fading.js';
 import { indexVenues } from './venueIndex.js';
 
 const REVISION = 'venues_revision';
+const ROWS_PER_READ = 5000;
 
-/** Loads the active venues into `hena.venues`. */
+/** Hands every venue to `take`, a page at a time, so that a long list does not hold up the visitors' requests. */
+export async function readAllVenues(db, take) {
+  let page = [];
+  do {
+    const after = page.at(-1)?.id ?? '';
+    page = await db.query
+      .selectFrom('venues')
+      .selectAll()
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(ROWS_PER_READ)
+      .execute();
+    page.forEach(take);
+    await breathe();
+  } while (page.length === ROWS_PER_READ);
+}
+
+/** Loads the active venues into `hena.venues`. Of two loads that overlap, the one that began later counts. */
 export async function loadVenues(hena) {
+  const begunAt = performance.now();
   const revision = await readSetting(hena.db, REVISION);
-  const venues = await hena.db.query
-    .selectFrom('venues')
-    .select(['id', 'name', 'lat', 'lng', 'radius_m'])
-    .where('active', '=', 1)
-    .execute();
-  hena.venues = { ...indexVenues(venues), revision };
+  const venues = [];
+  await readAllVenues(hena.db, (venue) => venue.active && venues.push(venue));
+  if (hena.venues?.begunAt > begunAt) return;
+  hena.venues = { ...indexVenues(venues), revision, begunAt };
 }
 
 /** Call after changing the `venues` table: every instance reloads it, and a closed venue is emptied. */

@@ -3,28 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '../../../rules/limits.js';
 import { ROUTES } from '../../app.js';
-import { createWorld } from '../../testing/world.js';
 import { PAGE_SIZE } from '../paging.js';
-import { addModerator, removeModerator } from '../staff.js';
-
-async function hire(world, email = 'mod@example.com') {
-  await addModerator(world.hena, email);
-  const client = await world.signIn(email);
-  const decisionPath = (side) => `/mod/reports/${side.report_id}/decision`;
-  return {
-    ...client,
-    decisionPath,
-    queue: async () => (await client.get('/mod/reports')).targets,
-    decide: (side, decision) => client.post(decisionPath(side), { decision }),
-    actions: async () => (await client.get('/mod/audit')).entries.map(({ action }) => action).sort(),
-  };
-}
-
-async function scene(t) {
-  const world = await createWorld(t);
-  const [author, reporter] = await world.visitors('Karima', 'Salma');
-  return { world, author, reporter, moderator: await hire(world) };
-}
+import { removeModerator } from '../staff.js';
+import { hire, scene } from './moderators.js';
 
 test('every /mod route refuses the signed-out, visitors and a removed moderator', async (t) => {
   const { world, author, moderator } = await scene(t);
@@ -156,4 +137,24 @@ test('prompts need both languages and can be retired, and the list of actions pa
   const second = await moderator.get(`/mod/audit?after=${first.next}`);
   assert.equal(new Set([...first.entries, ...second.entries].map(({ id }) => id)).size, PAGE_SIZE + 2);
   assert.equal(second.next, null);
+});
+
+test('closing cards between two pages of the queue skips none, and a target with a later report comes once', async (t) => {
+  const { world, author, reporter, moderator } = await scene(t);
+  const post = await author.pin('Say something');
+  const comments = [];
+  for (let i = 0; i < PAGE_SIZE + 3; i += 1) comments.push(await author.comment(post, `Comment ${i}`));
+  for (const comment of comments) await reporter.report('comment', comment);
+  await world.advance(MINUTE);
+  const nour = await world.visitor('Nour');
+  for (const comment of comments.slice(0, 5)) await nour.report('comment', comment);
+
+  const first = await moderator.get('/mod/reports');
+  assert.equal(first.waiting, comments.length + 5);
+  for (const { sides } of first.targets.slice(-2)) await moderator.decide(sides[0], 'dismiss');
+  const second = await moderator.get(`/mod/reports?after=${first.next}`);
+  const seen = [...first.targets, ...second.targets].map(({ sides }) => sides[0].copies[0].text);
+  assert.deepEqual(seen.sort(), comments.map(({ text }) => text).sort());
+  assert.equal(second.next, null);
+  await moderator.refused('400 invalid_field', 'GET', '/mod/reports?after=25');
 });

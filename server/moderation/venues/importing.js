@@ -1,11 +1,21 @@
 import { hash } from 'node:crypto';
 import { setImmediate as breathe } from 'node:timers/promises';
-import { publishVenues } from '../../presence/venues.js';
+import { publishVenues, readAllVenues } from '../../presence/venues.js';
 import { record } from '../audit.js';
 import { createGrid } from './neighbours.js';
 import { readSheet } from './sheet.js';
 
 const ROWS_PER_INSERT = 1000;
+const PROGRESS_FROM_ROWS = 5000;
+
+/** Passes on each new whole percentage of a stage, unless the stage is over in a moment. */
+function inPercent(onProgress) {
+  let told;
+  return (stage, done, total) => {
+    const percent = Math.floor((100 * done) / total);
+    if (total >= PROGRESS_FROM_ROWS && percent !== told) onProgress(stage, (told = percent));
+  };
+}
 
 // The same row always gets the same id, so it is known again after an edit, or when two people import at once.
 const idOf = ({ name, lat, lng }) =>
@@ -20,7 +30,7 @@ async function planImport(db, bytes, onProgress) {
     namesakes.add(venue);
     if (venue.active) open.add(venue);
   }
-  (await db.query.selectFrom('venues').selectAll().execute()).forEach(remember);
+  await readAllVenues(db, remember);
 
   const plan = { venues: [], existing: 0, problems: [], neighbours: [] };
   for await (const { line, lineCount, venue: read, cause } of readSheet(bytes)) {
@@ -57,14 +67,14 @@ async function insertVenues(db, venues, onProgress) {
 
 /**
  * Adds the new venues of a CSV file, or with `preview` only tells what that would do. `existing` counts the rows
- * already there, and `onProgress(stage, done, total)` hears how far the work is.
+ * already there, and `onProgress(stage, percent)` hears how far a long file is.
  */
 export async function importVenues(hena, bytes, { preview, moderatorId = null, onProgress = () => {} }) {
-  const plan = await planImport(hena.db, bytes, onProgress);
+  const plan = await planImport(hena.db, bytes, inPercent(onProgress));
   if (preview) return { ...plan, added: plan.venues.length };
-  const added = await insertVenues(hena.db, plan.venues, onProgress);
+  const added = await insertVenues(hena.db, plan.venues, inPercent(onProgress));
   if (added > 0) {
-    await record(hena, hena.db, { moderatorId, action: 'venues_imported', subjectId: null, detail: `${added} added` });
+    await record(hena, hena.db, { moderatorId, action: 'venues_imported', detail: `${added} added` });
   }
   await publishVenues(hena);
   return { ...plan, added, existing: plan.existing + plan.venues.length - added };

@@ -1,7 +1,5 @@
 import { metresBetween, offsetBy } from '../../../rules/geo.js';
-
-/** Phones cannot tell apart two venues that are closer than this. */
-export const NEIGHBOUR_M = 30;
+import { NEIGHBOUR_M } from '../../../rules/moderation.js';
 
 const cellOf = (degrees) => Math.floor(degrees * 1000);
 const corners = (point) => [-1, 1].map((way) => offsetBy(point, way * (NEIGHBOUR_M + 1), way * (NEIGHBOUR_M + 1)));

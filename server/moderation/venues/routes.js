@@ -1,22 +1,22 @@
+import { PassThrough } from 'node:stream';
 import { VENUE_RADIUS_M } from '../../../rules/limits.js';
+import { SHEET_MAX_BYTES } from '../../../rules/moderation.js';
+import { asRefusal } from '../../platform/errors.js';
 import { Refusal } from '../../platform/refusal.js';
 import { FLAG, ID, oneOf, optional, route, TEXT } from '../../platform/routing.js';
 import { importVenues } from './importing.js';
-import { SHEET_MAX_BYTES } from './sheet.js';
 import { createVenue, editVenue, listVenues, presentVenue } from './venues.js';
 
 const LISTED = 200;
 const SAMPLED = 10;
+const JSON_LINES = 'application/x-ndjson';
 
 const access = 'moderator';
 const SHORT_TEXT = { ...TEXT, maxLength: 200 };
 const RADIUS = { type: 'integer', minimum: VENUE_RADIUS_M.min, maximum: VENUE_RADIUS_M.max };
 const FORM = { name: TEXT, coordinates: SHORT_TEXT, radius_m: RADIUS, active: FLAG };
 
-async function importFile(hena, { viewer, query, body = Buffer.alloc(0) }) {
-  if (!Buffer.isBuffer(body)) throw new Refusal('file_unusable', {}, { cause: 'Send the file as text/csv.' });
-  const options = { preview: query.preview === 'true', moderatorId: viewer.id };
-  const { added, existing, problems, neighbours, venues } = await importVenues(hena, body, options);
+function summarise({ added, existing, problems, neighbours, venues }) {
   return {
     added,
     existing,
@@ -26,6 +26,21 @@ async function importFile(hena, { viewer, query, body = Buffer.alloc(0) }) {
     neighbours: neighbours.slice(0, LISTED),
     sample: venues.slice(0, SAMPLED).map(presentVenue),
   };
+}
+
+/** A caller that accepts JSON lines gets a `{ stage, percent }` now and then, and the answer or refusal last. */
+function importFile(hena, { viewer, query, headers, body = Buffer.alloc(0) }, reply) {
+  if (!Buffer.isBuffer(body)) throw new Refusal('file_unusable', {}, { cause: 'Send the file as text/csv.' });
+  const options = { preview: query.preview === 'true', moderatorId: viewer.id };
+  const run = (onProgress) => importVenues(hena, body, { ...options, onProgress }).then(summarise);
+  if (headers.accept !== JSON_LINES) return run();
+
+  const lines = new PassThrough();
+  run((stage, percent) => lines.write(`${JSON.stringify({ stage, percent })}\n`))
+    .catch((error) => asRefusal(error, hena.log).describe(viewer.language))
+    .then((answer) => lines.end(JSON.stringify(answer)));
+  reply.type(JSON_LINES);
+  return lines;
 }
 
 export const venueRoutes = [

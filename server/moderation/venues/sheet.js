@@ -2,10 +2,10 @@ import { Readable } from 'node:stream';
 import { setImmediate as breathe } from 'node:timers/promises';
 import { CsvError, parse } from 'csv-parse';
 import { parse as parseNow } from 'csv-parse/sync';
+import { SHEET_MAX_BYTES } from '../../../rules/moderation.js';
 import { Refusal } from '../../platform/refusal.js';
 import { readVenueCells } from './fields.js';
 
-export const SHEET_MAX_BYTES = 20 * 1024 * 1024;
 const MAX_LINES = 250_000;
 const HEADER_WITHIN_LINES = 30;
 const CHUNK_BYTES = 32 * 1024;

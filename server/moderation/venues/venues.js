@@ -39,7 +39,7 @@ async function save(hena, moderator, action, venue, write) {
   await hena.db.transaction([venue.id], async (tx) => {
     if (!(await write(tx.query).returning('id').executeTakeFirst())) throw new Refusal('not_found');
     const detail = venue.active ? venue.name : `${venue.name} (inactive)`;
-    await record(hena, tx, { moderatorId: moderator.id, action, subjectId: null, detail });
+    await record(hena, tx, { moderatorId: moderator.id, action, detail });
   });
   await publishVenues(hena);
   return { venue: presentVenue(venue), neighbours: venue.active ? await findNeighbours(hena.db, venue) : [] };

@@ -1,20 +1,22 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createWorld } from '../../../testing/world.js';
+import { hire } from '../../__tests__/moderators.js';
+
+const LONG_LIST = Array.from({ length: 5001 }, (_, row) => ({ name: `Café ${row}`, lat: 20 + row / 1000, lng: 31 }));
+const LONG_FILE = ['name,lat,lng', ...LONG_LIST.map((venue) => Object.values(venue).join())].join('\n');
 
 async function withModerator(t) {
   const world = await createWorld(t);
-  const moderator = await world.visitor('Hoda', { at: null });
-  await world.hena.db.query.insertInto('moderators').values({ user_id: moderator.id }).execute();
-  async function importFile(body, preview = false) {
-    const response = await fetch(`${world.url}/mod/venues/import?preview=${preview}`, {
+  const moderator = await hire(world);
+  const send = (body, preview, accept = '*/*') =>
+    fetch(`${world.url}/mod/venues/import?preview=${preview}`, {
       method: 'POST',
-      headers: { authorization: `Bearer ${moderator.token}`, 'content-type': 'text/csv', connection: 'close' },
+      headers: { authorization: `Bearer ${moderator.token}`, 'content-type': 'text/csv', accept, connection: 'close' },
       body,
     });
-    return response.json();
-  }
-  return { world, moderator, importFile };
+  const importFile = async (body, preview = false) => (await send(body, preview)).json();
+  return { world, moderator, send, importFile };
 }
 
 test('a new venue can be entered at once, warns of neighbours, and is emptied when deactivated', async (t) => {
@@ -67,4 +69,27 @@ test('two imports at once add each venue once, and the pages hold them all', asy
     after = page.next;
   }
   assert.deepEqual([ids.length, new Set(ids).size], [120, 120]);
+});
+
+test('every venue of a list longer than one read can be entered', async (t) => {
+  const { world, importFile } = await withModerator(t);
+  await importFile(LONG_FILE);
+  const missing = LONG_LIST.filter((venue) => world.hena.venues.venueAt(venue)?.name !== venue.name);
+  assert.deepEqual(missing, []);
+});
+
+test('a caller that accepts JSON lines hears how far a long file is, and then the answer or the refusal', async (t) => {
+  const { send } = await withModerator(t);
+  const linesFor = async (file) =>
+    (await (await send(file, true, 'application/x-ndjson')).text()).split('\n').map(JSON.parse);
+  const lines = await linesFor(LONG_FILE);
+  assert.equal(lines.pop().added, LONG_LIST.length);
+  assert.deepEqual(
+    lines,
+    Array.from({ length: 101 }, (_, percent) => ({ stage: 'Reading', percent })),
+  );
+  assert.deepEqual(
+    (await linesFor('nothing')).map(({ error }) => error),
+    ['file_unusable'],
+  );
 });
