@@ -5,13 +5,15 @@ import { FontDisplay, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardProvider } from './components/keyboard';
 import { COLUMN_WIDTH, FONTS, LOOKS } from './constants/look';
-import { useDirection } from './hooks/useDirection';
+import { DirectionContext } from './hooks/useDirection';
 import { LookContext } from './hooks/useLook';
+import { directionOf } from './locales';
 import AppNavigator from './navigation/AppNavigator';
 import { usePreferences } from './stores/preferences';
 import { restoreApp } from './stores/startup';
@@ -36,7 +38,7 @@ function useChosenLook() {
 
 export default function App() {
   const look = useChosenLook();
-  const direction = useDirection();
+  const direction = directionOf(useTranslation().i18n.language);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const [restored, setRestored] = useState(false);
   const ready = restored && (ON_WEB || fontsLoaded || Boolean(fontError));
@@ -59,7 +61,9 @@ export default function App() {
               dir={direction}
               style={[styles.column, { backgroundColor: look.colors.ground }, !ON_WEB && { direction }]}
             >
-              <AppNavigator />
+              <DirectionContext value={direction}>
+                <AppNavigator />
+              </DirectionContext>
             </View>
           </LookContext>
         </KeyboardProvider>

@@ -1,5 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { directionOf } from '../locales';
+import { createContext, useContext } from 'react';
 
-/** 'rtl' or 'ltr', by the app's language. */
-export const useDirection = () => directionOf(useTranslation().i18n.language);
+export const DirectionContext = createContext('ltr');
+
+/** 'rtl' or 'ltr', by the app's language. Every text and icon asks, so this is lighter than `useTranslation`. */
+export const useDirection = () => useContext(DirectionContext);

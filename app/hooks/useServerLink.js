@@ -5,6 +5,7 @@ import { onBackOnline, watchNetwork } from '../services/network';
 import { connectRealtime } from '../services/realtime';
 import { loadConfig } from '../stores/config';
 import { watchPresence } from '../stores/here';
+import { watchPosts } from '../stores/posts';
 import { refreshAccountQuietly, stageOf, useSession } from '../stores/session';
 import { watchWall } from '../stores/wall';
 
@@ -26,6 +27,6 @@ export function useServerLink() {
   }, []);
 
   useEffect(() => {
-    if (userId) return stopAll([connectRealtime(token), watchWall(userId), watchPresence()]);
+    if (userId) return stopAll([connectRealtime(token), watchWall(userId), watchPosts(), watchPresence()]);
   }, [token, userId]);
 }

@@ -15,6 +15,7 @@ import ConnectingView from '../views/ConnectingView';
 import { showsConversationText } from './conversationRoutes';
 import { navigationRef } from './navigationRef';
 import { linkConfigFor, screensFor } from './screens';
+import { screenLayout, stackOptions } from './stackOptions';
 
 const Stack = createNativeStackNavigator();
 
@@ -50,11 +51,11 @@ export default function AppNavigator() {
       onStateChange={onScreenShown}
     >
       <Layers>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
           {/* A change of account or stage clears the history, shared screens included. */}
           <Stack.Group navigationKey={`${stage} ${token}`}>
-            {screensFor(stage).map(({ name, component, options, getId }) => (
-              <Stack.Screen key={name} name={name} component={component} options={options} getId={getId} />
+            {screensFor(stage).map(({ name, getComponent, options, getId }) => (
+              <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} getId={getId} />
             ))}
           </Stack.Group>
         </Stack.Navigator>

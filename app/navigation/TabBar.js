@@ -1,8 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import Gradient from '../components/Gradient';
 import Icon from '../components/Icon';
+import LinearGradient from '../components/LinearGradient';
 import Tappable from '../components/Tappable';
 import { RADIUS, SPACE, TAB_BAR_HEIGHT, TYPE } from '../constants/look';
 import { themed, useLook } from '../hooks/useLook';
@@ -10,13 +11,13 @@ import { useFootSpace } from '../hooks/useTabBarSpace';
 
 const useNoBadge = () => 0;
 
-function Tab({ icon, labelKey, useBadge = useNoBadge, selected, onPress }) {
+const Tab = memo(function Tab({ name, icon, labelKey, useBadge = useNoBadge, selected, onSelect }) {
   const { t } = useTranslation();
   const styles = useThemed();
   const waiting = useBadge();
   const label = waiting ? t('common.tabs.withBadge', { label: t(labelKey), number: waiting }) : t(labelKey);
   return (
-    <Tappable role="tab" aria-selected={selected} label={label} onPress={onPress} style={styles.tab}>
+    <Tappable role="tab" aria-selected={selected} label={label} onPress={() => onSelect(name)} style={styles.tab}>
       <View style={styles.pill}>
         {selected && <Gradient style={styles.fill} />}
         <Icon name={selected ? icon : `${icon}-outline`} size={23} tone={selected ? 'onGradient' : 'faint'} />
@@ -28,17 +29,21 @@ function Tab({ icon, labelKey, useBadge = useNoBadge, selected, onPress }) {
       </View>
     </Tappable>
   );
-}
+});
 
 export default function TabBar({ tabs, state, navigation }) {
   const styles = useThemed();
   const { ground } = useLook().colors;
   const bottom = useFootSpace();
-  const select = (route) => {
-    // Lists hear this to scroll back to their top.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
-  };
+  const select = useCallback(
+    (name) => {
+      const { key } = navigation.getState().routes.find((route) => route.name === name);
+      // Lists hear this to scroll back to their top.
+      navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
   return (
     <>
       <LinearGradient
@@ -47,7 +52,7 @@ export default function TabBar({ tabs, state, navigation }) {
       />
       <View role="tablist" style={[styles.bar, { bottom }]}>
         {state.routes.map((route, index) => (
-          <Tab key={route.key} {...tabs[index]} selected={index === state.index} onPress={() => select(route)} />
+          <Tab key={route.key} {...tabs[index]} selected={index === state.index} onSelect={select} />
         ))}
       </View>
     </>

@@ -1,34 +1,36 @@
-import BlockedListView from '../views/BlockedListView';
-import ComposerView from '../views/ComposerView';
-import { PrivacyView, TermsView } from '../views/LegalView';
-import OnboardingView from '../views/OnboardingView';
-import PostView from '../views/PostView';
-import SignInLinkView from '../views/SignInLinkView';
-import SignInView from '../views/SignInView';
-import SuspendedView from '../views/SuspendedView';
-import UnderAgeView from '../views/UnderAgeView';
 import { conversationScreens } from './conversationScreens';
 import Tabs, { TABS } from './Tabs';
 
 // The server answers only /, /sign-in and /app/* with the app; every other path is the API's.
 const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path, screens }) => [name, { path, screens }]));
 
+// A view is required when it is first shown, which keeps its libraries out of the start-up.
 const FOR_EVERYONE = [
-  { name: 'SignInLink', component: SignInLinkView, path: 'sign-in' },
-  { name: 'Privacy', component: PrivacyView, path: 'app/privacy' },
-  { name: 'Terms', component: TermsView, path: 'app/terms' },
+  { name: 'SignInLink', getComponent: () => require('../views/SignInLinkView').default, path: 'sign-in' },
+  { name: 'Privacy', getComponent: () => require('../views/LegalView').PrivacyView, path: 'app/privacy' },
+  { name: 'Terms', getComponent: () => require('../views/LegalView').TermsView, path: 'app/terms' },
 ];
 
 const BY_STAGE = {
-  signedOut: [{ name: 'SignIn', component: SignInView, path: '' }],
-  onboarding: [{ name: 'Onboarding', component: OnboardingView, path: '' }],
-  underAge: [{ name: 'UnderAge', component: UnderAgeView, path: '' }],
-  suspended: [{ name: 'Suspended', component: SuspendedView, path: '' }],
+  signedOut: [{ name: 'SignIn', getComponent: () => require('../views/SignInView').default, path: '' }],
+  onboarding: [{ name: 'Onboarding', getComponent: () => require('../views/OnboardingView').default, path: '' }],
+  underAge: [{ name: 'UnderAge', getComponent: () => require('../views/UnderAgeView').default, path: '' }],
+  suspended: [{ name: 'Suspended', getComponent: () => require('../views/SuspendedView').default, path: '' }],
   active: [
-    { name: 'Tabs', component: Tabs, screens: pathsOf(TABS) },
-    { name: 'Composer', component: ComposerView, path: 'app/compose', options: { animation: 'slide_from_bottom' } },
-    { name: 'Post', component: PostView, path: 'app/post/:postId', getId: ({ params }) => params.postId },
-    { name: 'BlockedList', component: BlockedListView, path: 'app/blocked' },
+    { name: 'Tabs', getComponent: () => Tabs, screens: pathsOf(TABS) },
+    {
+      name: 'Composer',
+      getComponent: () => require('../views/ComposerView').default,
+      path: 'app/compose',
+      options: { animation: 'slide_from_bottom' },
+    },
+    {
+      name: 'Post',
+      getComponent: () => require('../views/PostView').default,
+      path: 'app/post/:postId',
+      getId: ({ params }) => params.postId,
+    },
+    { name: 'BlockedList', getComponent: () => require('../views/BlockedListView').default, path: 'app/blocked' },
     ...conversationScreens,
   ],
 };

@@ -1,12 +1,9 @@
-import { getLocales } from 'expo-localization';
 import { i18n, LANGUAGES } from '../locales';
+import { deviceLanguages } from '../services/deviceLanguages';
 import { applyDirection } from '../services/direction';
 import { usePreferences } from './preferences';
 
-const deviceLanguage = () =>
-  getLocales()
-    .map((locale) => locale.languageCode)
-    .find((code) => LANGUAGES.includes(code)) ?? 'en';
+const deviceLanguage = () => deviceLanguages().find((code) => LANGUAGES.includes(code)) ?? 'en';
 
 export async function applyLanguage({ restart = false } = {}) {
   const chosen = usePreferences.getState().language;

@@ -91,13 +91,21 @@ export async function deleteComment({ id, post_id }) {
   await loadThread(post_id);
 }
 
-onServerEvent('reaction:update', ({ post_id, reactions }) => patchPost(post_id, { reactions }));
-onServerEvent('comment:new', ({ comment }) => addComment(comment));
-onServerEvent('comment:removed', ({ post_id, comment_ids }) => {
+function removeComments({ post_id, comment_ids }) {
   // An open thread knows which of them this reader could see, and whether they have been taken off already.
   const known = useThreads.getState()[post_id]?.comments;
   const removed = ({ id }) => comment_ids.includes(id);
   countComments(post_id, -(known ? known.filter(removed).length : comment_ids.length));
   changeThread(post_id, ({ comments }) => ({ comments: comments.filter((comment) => !removed(comment)) }));
-});
-onServerEvent('post:removed', ({ post_id }) => useThreads.getState()[post_id] && loadThread(post_id));
+}
+
+/** Keeps reactions and comments live until the returned function is called. */
+export function watchPosts() {
+  const stops = [
+    onServerEvent('reaction:update', ({ post_id, reactions }) => patchPost(post_id, { reactions })),
+    onServerEvent('comment:new', ({ comment }) => addComment(comment)),
+    onServerEvent('comment:removed', removeComments),
+    onServerEvent('post:removed', ({ post_id }) => useThreads.getState()[post_id] && loadThread(post_id)),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -59,7 +59,8 @@ export async function refreshWall() {
       posts = [...posts, ...page.posts];
       next = page.next;
     }
-    if (heardMeanwhile !== heard) return;
+    // An answer that a newer fetch has overtaken is still better than an empty wall.
+    if (heardMeanwhile !== heard && (useWall.getState().prompt || id !== venueId())) return;
     posts = heard.reduce((list, change) => change(list), posts);
     useWall.setState({ prompt: first.prompt, ...facesOf(first), posts, next });
   } catch (refusal) {

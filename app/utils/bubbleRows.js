@@ -5,21 +5,22 @@ const GROUP_WITHIN = 3 * MINUTE;
 const statusOf = (message) => message.status ?? 'sent';
 
 function belongTogether(earlier, later) {
-  if (!earlier || !later || earlier.mine !== later.mine || statusOf(earlier) !== statusOf(later)) return false;
+  if (!earlier || earlier.mine !== later.mine || statusOf(earlier) !== statusOf(later)) return false;
   return statusOf(later) !== 'sent' || Date.parse(later.sent_at) - Date.parse(earlier.sent_at) <= GROUP_WITHIN;
 }
 
 /** A thread as list rows: acknowledged messages, then unsent ones, each knowing its place in a run by one person. */
 export function bubbleRows({ messages, outbox }, origin) {
   const all = [...messages, ...outbox];
+  const joined = all.map((message, index) => belongTogether(all[index - 1], message));
   return all.map((message, index) => ({
     // A bubble keeps its key when the server acknowledges it, so it does not jump.
     key: message.client_id ?? message.id,
     message,
     status: statusOf(message),
     openingLine: origin === 'opener' && message.seq === 1,
-    startsGroup: !belongTogether(all[index - 1], message),
-    endsGroup: !belongTogether(message, all[index + 1]),
+    startsGroup: !joined[index],
+    endsGroup: !joined[index + 1],
   }));
 }
 

@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/look';
@@ -18,6 +18,8 @@ import Bubble from './Bubble';
 
 const NEAR_END = 120;
 const keyOf = (row) => row.key;
+// A row is recycled for one of its own side, which is built of the same views.
+const sideOf = (row) => (row.message.mine ? 'mine' : 'theirs');
 
 function MessageRow({ row, chatId, name }) {
   const { t } = useTranslation();
@@ -55,7 +57,7 @@ function Preface({ endsAt, sample }) {
 }
 
 /** The bubbles, pinned to the newest unless the reader has scrolled up, when a pill counts what came since. */
-export default function MessageList({ chat, thread }) {
+function Bubbles({ chat, thread }) {
   const { t } = useTranslation();
   const list = useRef(null);
   const rows = useMemo(() => bubbleRows(thread, chat.origin), [thread, chat.origin]);
@@ -85,6 +87,7 @@ export default function MessageList({ chat, thread }) {
         ref={list}
         data={rows}
         keyExtractor={keyOf}
+        getItemType={sideOf}
         itemsAreEqual={sameBubbleRow}
         renderItem={renderItem}
         recycleItems
@@ -112,6 +115,11 @@ export default function MessageList({ chat, thread }) {
       )}
     </View>
   );
+}
+
+/** The bubbles come a frame after the rest of the chat, so that the tap that opens it is answered at once. */
+export default function MessageList(props) {
+  return useDeferredValue(true, false) ? <Bubbles {...props} /> : <View style={styles.fill} />;
 }
 
 const styles = StyleSheet.create({

@@ -19,10 +19,12 @@ import PostCard from './PostCard';
 import WallTop from './WallTop';
 
 const POST_BUTTON_SPACE = 64;
+const TOP_HEIGHT = 400;
 // Above this, a new post simply appears under the prompt. Below it, the list holds the reader's place.
 const READING_OFFSET = 240;
 
 const keyOf = (post) => post.id;
+const shapeOf = (post) => (post.photo ? 'photo' : 'text');
 const renderPost = ({ item }) => <PostCard post={item} />;
 
 function NoPosts() {
@@ -32,13 +34,13 @@ function NoPosts() {
   return <EmptyState compact icon="create-outline" title={t('wall.empty.title')} message={t('wall.empty.message')} />;
 }
 
-function WallFoot({ refusal, onRetry }) {
+function WallFoot({ busy, refusal, onRetry }) {
   const tabBarSpace = useTabBarSpace();
   const online = useOnline();
   const hasOlder = useWall((wall) => Boolean(wall.next));
   return (
     <View style={{ paddingBottom: tabBarSpace + POST_BUTTON_SPACE }}>
-      {hasOlder && online && <Loading refusal={refusal} onRetry={onRetry} />}
+      {hasOlder && online && (busy || refusal) && <Loading refusal={refusal} onRetry={onRetry} />}
     </View>
   );
 }
@@ -59,8 +61,10 @@ function Posts() {
       ref={list}
       data={posts}
       keyExtractor={keyOf}
+      getItemType={shapeOf}
       renderItem={renderPost}
       estimatedItemSize={150}
+      estimatedHeaderSize={TOP_HEIGHT}
       drawDistance={600}
       recycleItems
       maintainVisibleContentPosition={reading}
@@ -69,7 +73,7 @@ function Posts() {
       onEndReachedThreshold={2}
       ListHeaderComponent={TOP}
       ListEmptyComponent={NoPosts}
-      ListFooterComponent={<WallFoot refusal={older.refusal} onRetry={older.run} />}
+      ListFooterComponent={<WallFoot busy={older.busy} refusal={older.refusal} onRetry={older.run} />}
       style={styles.wall}
     />
   );

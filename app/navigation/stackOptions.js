@@ -1,0 +1,3 @@
+export const stackOptions = () => ({ headerShown: false });
+
+export const screenLayout = undefined;

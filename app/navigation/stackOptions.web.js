@@ -1,0 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+/**
+ * The stack would give a covered screen `display: none`. Its list would then measure every row as empty and draw them
+ * all, and going back would lay it out anew. Under a "transparent" screen it keeps its layout instead.
+ */
+export const stackOptions = ({ theme }) => ({
+  headerShown: false,
+  presentation: 'transparentModal',
+  contentStyle: { backgroundColor: theme.colors.background },
+});
+
+function HiddenWhenCovered({ children }) {
+  return <View style={[styles.screen, !useIsFocused() && styles.covered]}>{children}</View>;
+}
+
+export const screenLayout = ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>;
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, contain: 'strict' },
+  covered: { contentVisibility: 'hidden' },
+});
