@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
-import { Failure, Notice } from './components/Notice.jsx';
+import { Empty, Pending } from './components/Notice.jsx';
 import { call, setToken, useToken } from './services/api.js';
+import { open, useTab } from './services/place.js';
 import { useRead } from './services/queries.js';
 import { Accounts } from './views/Accounts.jsx';
 import { Activity } from './views/Activity.jsx';
@@ -12,20 +12,22 @@ import { Venues } from './views/Venues.jsx';
 
 const TABS = { Reports, Accounts, Venues, Prompts, Activity };
 
-function onHashChange(listener) {
-  window.addEventListener('hashchange', listener);
-  return () => window.removeEventListener('hashchange', listener);
+// By itself, a link to the current tab would leave its form open.
+function openTab(event) {
+  event.preventDefault();
+  open({}, event.currentTarget.hash);
 }
 
 function Tabs() {
-  const hash = useSyncExternalStore(onHashChange, () => window.location.hash.slice(1));
-  const current = Object.hasOwn(TABS, hash) ? hash : 'Reports';
+  const tab = useTab();
+  const current = Object.hasOwn(TABS, tab) ? tab : 'Reports';
   const View = TABS[current];
   return (
     <>
+      <title>{`${current} · Hena console`}</title>
       <nav className="row">
         {Object.keys(TABS).map((name) => (
-          <a key={name} href={`#${name}`} aria-current={name === current ? 'page' : undefined}>
+          <a key={name} href={`#${name}`} onClick={openTab} aria-current={name === current ? 'page' : undefined}>
             {name}
           </a>
         ))}
@@ -37,28 +39,34 @@ function Tabs() {
   );
 }
 
+const NoAccess = ({ me }) => (
+  <main className="narrow">
+    {me.error?.code === 'not_allowed' ? (
+      <Empty
+        sign="!"
+        title="This account is not a moderator"
+        action={<button onClick={() => me.refetch()}>Check again</button>}
+      >
+        Ask whoever runs Hena to add your email, or sign out and use another.
+      </Empty>
+    ) : (
+      <Pending query={me} />
+    )}
+  </main>
+);
+
 function Desk() {
   const me = useRead('/mod/me');
   const signOut = useMutation({ mutationFn: () => call('POST', '/auth/sign-out'), onSettled: () => setToken(null) });
-  const refused = me.error?.code === 'not_allowed';
+  const admitted = me.data && me.error?.code !== 'not_allowed';
   return (
     <>
       <header className="row">
         <h1 className="grow">Hena console</h1>
-        <span className="faint">{me.data?.email}</span>
+        <span className="faint typed wide">{me.data?.email}</span>
         <button onClick={() => signOut.mutate()}>Sign out</button>
       </header>
-      {me.data && !refused ? (
-        <Tabs />
-      ) : (
-        <main className="narrow">
-          {refused ? (
-            <Notice warning>This account is not a moderator. Ask whoever runs Hena to add you.</Notice>
-          ) : (
-            <Failure error={me.error} />
-          )}
-        </main>
-      )}
+      {admitted ? <Tabs /> : <NoAccess me={me} />}
     </>
   );
 }
@@ -70,7 +78,7 @@ export function Shell() {
   return (
     <main className="narrow">
       <h1>Hena console</h1>
-      {linkToken ? <OpenLink linkToken={linkToken} /> : <AskForLink />}
+      {linkToken ? <OpenLink linkToken={linkToken} /> : <AskForLink ended={token === ''} />}
     </main>
   );
 }

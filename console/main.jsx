@@ -3,7 +3,9 @@ import { createRoot } from 'react-dom/client';
 import { queryClient } from './services/api.js';
 import { Shell } from './Shell.jsx';
 import { applyTokens } from './theme.js';
-import './styles.css';
+import './styles/page.css';
+import './styles/controls.css';
+import './styles/content.css';
 
 applyTokens(document.documentElement);
 createRoot(document.getElementById('root')).render(

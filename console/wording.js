@@ -15,6 +15,30 @@ export function duration(ms) {
   return ms >= HOUR ? counted(Math.floor(ms / HOUR), 'hour') : counted(Math.floor(ms / MINUTE), 'minute');
 }
 
+/** Keeps a name's direction from spilling into the sentence around it. */
+export const isolated = (text) => `\u2068${text}\u2069`;
+
+export const SUSPENSION = 'They are cut off at once, their chats end, and everything with their name is hidden.';
+
+export const TYPES = {
+  post: 'Post',
+  comment: 'Comment',
+  user: 'Profile',
+  message: 'Message',
+  opener: 'Opening line',
+  chat: 'Chat',
+};
+
+export const REASONS = new Map([
+  ['harassment', 'Harassment'],
+  ['sexual', 'Sexual content'],
+  ['hate', 'Hate'],
+  ['spam', 'Spam or scam'],
+  ['under_age', 'Under 18'],
+  ['danger', 'Someone is in danger'],
+  ['other', 'Something else'],
+]);
+
 export const STATUSES = {
   new: 'Not set up',
   under_age: 'Under age',
@@ -27,8 +51,8 @@ const ACTIONS = {
   dismiss: 'Dismissed a report',
   uphold: 'Upheld a report',
   remove: 'Removed content',
-  remove_photo: 'Removed a profile photo',
-  remove_line: 'Removed a profile line',
+  remove_photo: 'Removed a photo',
+  remove_line: 'Removed a line',
   suspend: 'Suspended',
   reinstate: 'Reinstated',
   moderator_add: 'Made a moderator',
@@ -41,5 +65,9 @@ const ACTIONS = {
   prompt_retire: 'Retired a prompt',
 };
 
-export const describeAction = ({ action, detail, subject }) =>
-  [ACTIONS[action] ?? action, subject ?? detail].filter(Boolean).join(': ');
+const ON_A_REPORT = ['dismiss', 'uphold', 'remove', 'remove_photo', 'remove_line'];
+
+export function describeAction({ action, detail, subject }) {
+  const object = ON_A_REPORT.includes(action) ? TYPES[detail].toLowerCase() : (subject ?? detail);
+  return object ? `${ACTIONS[action]}: ${isolated(object)}` : ACTIONS[action];
+}

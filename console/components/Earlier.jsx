@@ -3,12 +3,15 @@ import { describeAction, when } from '../wording.js';
 export function Earlier({ actions }) {
   if (actions.length === 0) return <p className="faint">No earlier actions against this account.</p>;
   return (
-    <ul className="faint" aria-label="Earlier actions">
-      {actions.map((entry) => (
-        <li key={entry.id}>
-          {when(entry.created_at)} · {describeAction(entry)}
-        </li>
-      ))}
-    </ul>
+    <div className="faint">
+      <p>Earlier actions against this account</p>
+      <ul aria-label="Earlier actions">
+        {actions.map((entry) => (
+          <li key={entry.id}>
+            {when(entry.created_at)} · {describeAction(entry)}
+          </li>
+        ))}
+      </ul>
+    </div>
   );
 }

@@ -1,22 +1,30 @@
+import { createContext, use, useId } from 'react';
 import { Failure } from './Notice.jsx';
 
-/** Hands its fields to `onSubmit` by name. They keep what was typed when `mutation` is refused. */
-export function Form({ onSubmit, mutation, action, onCancel, children }) {
+const Refused = createContext(null);
+const fieldsOf = (form) => Object.fromEntries(new FormData(form));
+
+/**
+ * Hands its fields by name to `onSubmit`, and to `onDraft` as they change. They keep what was typed when `mutation` is
+ * refused, and a refusal that names a field shows beside it.
+ */
+export function Form({ title, onSubmit, onDraft, mutation, action, cancel = 'Cancel', onCancel, children }) {
   function submit(event) {
     event.preventDefault();
-    onSubmit(Object.fromEntries(new FormData(event.currentTarget)));
+    onSubmit(fieldsOf(event.currentTarget));
   }
   return (
-    <form className="card" onSubmit={submit}>
-      {children}
-      <Failure error={mutation.error} />
+    <form className="card" onSubmit={submit} onChange={({ currentTarget }) => onDraft?.(fieldsOf(currentTarget))}>
+      {title && <h2>{title}</h2>}
+      <Refused value={mutation.error}>{children}</Refused>
+      <Failure error={!mutation.error?.field && mutation.error} />
       <div className="row">
         <button className="primary" disabled={mutation.isPending}>
           {action}
         </button>
         {onCancel && (
           <button type="button" onClick={onCancel}>
-            Cancel
+            {cancel}
           </button>
         )}
       </div>
@@ -24,15 +32,24 @@ export function Form({ onSubmit, mutation, action, onCancel, children }) {
   );
 }
 
-export const Field = ({ label, ...input }) => (
-  <label className="field">
-    {label}
-    <input dir="auto" {...input} />
-  </label>
-);
+/** `invalid` replaces the server's general sentence for a value that it cannot read. */
+export function Field({ label, invalid, ...input }) {
+  const errorId = useId();
+  const refusal = use(Refused);
+  const refused = Boolean(refusal?.field) && refusal.field === input.name;
+  return (
+    <div className="field">
+      <label>
+        {label}
+        <input dir="auto" aria-invalid={refused} aria-describedby={refused ? errorId : undefined} {...input} />
+      </label>
+      <Failure id={errorId} error={refused && (invalid ? { message: invalid } : refusal)} />
+    </div>
+  );
+}
 
 export const Tick = ({ label, ...input }) => (
-  <label className="row">
+  <label className="tick">
     <input type="checkbox" {...input} />
     {label}
   </label>

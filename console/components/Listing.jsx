@@ -1,25 +1,23 @@
-import { Failure } from './Notice.jsx';
+import { Pending } from './Notice.jsx';
 
 /** The loading, failed, empty and "more" states around a list. */
 export const Listing = ({ query, items = query.items, empty, children }) => (
   <>
-    {query.isPending && <p className="faint">Loading…</p>}
-    <Failure error={query.error} />
-    {query.isError && <button onClick={() => query.refetch()}>Try again</button>}
-    {query.isSuccess && items.length === 0 && <p className="card">{empty}</p>}
+    <Pending query={query} />
+    {query.isSuccess && items.length === 0 && empty}
     {items.length > 0 && children}
     {query.hasNextPage && (
-      <button disabled={query.isFetching} onClick={() => query.fetchNextPage()}>
-        Show more
+      <button disabled={query.isFetchingNextPage} onClick={() => query.fetchNextPage()}>
+        {query.isFetchNextPageError ? 'That failed. Show more' : 'Show more'}
       </button>
     )}
   </>
 );
 
-/** `columns` maps each heading to a function that gives an item's cell. */
+/** `columns` maps each heading to a function that gives an item's cell. On a narrow screen a row becomes a block. */
 export const Table = ({ query, items = query.items, empty, columns }) => (
   <Listing query={query} items={items} empty={empty}>
-    <div className="card">
+    <div className="card" aria-busy={query.isPlaceholderData}>
       <table>
         <thead>
           <tr>
@@ -32,9 +30,7 @@ export const Table = ({ query, items = query.items, empty, columns }) => (
           {items.map((item) => (
             <tr key={item.id}>
               {Object.entries(columns).map(([heading, cell]) => (
-                <td key={heading} dir="auto">
-                  {cell(item)}
-                </td>
+                <td key={heading}>{cell(item)}</td>
               ))}
             </tr>
           ))}
@@ -43,3 +39,8 @@ export const Table = ({ query, items = query.items, empty, columns }) => (
     </div>
   </Listing>
 );
+
+export const Tag = ({ tone = '', children }) => <bdi className={`tag ${tone}`}>{children}</bdi>;
+
+/** Text that people typed, in its own direction and broken anywhere if it must be. */
+export const Typed = ({ children }) => <bdi className="typed">{children}</bdi>;

@@ -1,97 +1,110 @@
 import { HOUR, MINUTE } from '../../rules/limits.js';
+import { Confirm } from '../components/Confirm.jsx';
 import { Earlier } from '../components/Earlier.jsx';
 import { Evidence } from '../components/Evidence.jsx';
-import { Listing } from '../components/Listing.jsx';
-import { Failure } from '../components/Notice.jsx';
+import { Listing, Tag, Typed } from '../components/Listing.jsx';
+import { Empty, Failure, Notice } from '../components/Notice.jsx';
+import { choicesFor, POSTPONED } from '../decisions.js';
 import { call } from '../services/api.js';
 import { useChange, usePages } from '../services/queries.js';
-import { counted, duration, STATUSES, when } from '../wording.js';
+import { counted, duration, REASONS, STATUSES, TYPES } from '../wording.js';
 
 const LONG_WAIT = 12 * HOUR;
-const TYPES = {
-  post: 'Post',
-  comment: 'Comment',
-  user: 'Profile',
-  message: 'Message',
-  opener: 'Opening line',
-  chat: 'Chat',
-};
-const POST_STATES = { hidden: 'Hidden until reviewed', removed: 'Deleted by its author' };
-const LABELS = {
-  dismiss: 'Dismiss',
-  remove: 'Remove',
-  remove_photo: 'Remove photo',
-  remove_line: 'Remove line',
-  suspend: 'Suspend',
-};
+const POST_STATES = { hidden: 'Hidden until reviewed', removed: 'No longer on the wall' };
 
-const labelOf = (decision, type) => (decision === 'remove' && type === 'user' ? 'Remove both' : LABELS[decision]);
-
-function Side({ target, side, deciding }) {
-  const { author } = side;
-  const mine = deciding.variables?.id === side.report_id;
-  function choose(decision) {
-    const question = `${labelOf(decision, target.type)}? This closes the reports and erases their copy.`;
-    if (decision === 'dismiss' || window.confirm(question)) deciding.mutate({ id: side.report_id, decision });
-  }
+function Reasons({ reasons }) {
+  const tally = new Map();
+  for (const reason of reasons) tally.set(reason, (tally.get(reason) ?? 0) + 1);
   return (
-    <div className="stack">
-      <p>
-        By <bdi>{author ? (author.first_name ?? 'Anonymous') : 'an erased account'}</bdi>
-        {author && ` · ${STATUSES[author.status]}`}
-      </p>
-      {side.copies.map((copy, index) => (
-        <Evidence key={index} copy={copy} />
+    <div className="row">
+      <span className="faint">Reported for</span>
+      {[...tally].map(([reason, count]) => (
+        <Tag key={reason} tone={reason === 'danger' ? 'danger' : ''}>
+          {REASONS.get(reason) ?? reason}
+          {count > 1 && ` ×${count}`}
+        </Tag>
       ))}
-      {side.copies.length === 0 && <p className="faint">The copy of this content is no longer available.</p>}
-      <div className="row">
-        <span className="faint">Reasons</span>
-        {[...new Set(side.reasons)].map((reason) => (
-          <bdi key={reason} className="tag">
-            {reason}
-          </bdi>
-        ))}
-      </div>
-      <Earlier actions={side.earlier} />
-      <Failure error={mine && deciding.error} />
-      <div className="row">
-        {target.decisions.map((decision) => (
-          <button
-            key={decision}
-            className={decision === 'dismiss' ? undefined : 'danger'}
-            disabled={deciding.isPending}
-            onClick={() => choose(decision)}
-          >
-            {labelOf(decision, target.type)}
-          </button>
-        ))}
-      </div>
     </div>
   );
 }
 
+const Side = ({ target, side, side: { author }, deciding }) => (
+  <div className="stack side">
+    <p className="row">
+      <strong>
+        <Typed>{author ? (author.first_name ?? 'Anonymous author') : 'An erased account'}</Typed>
+      </strong>
+      {author && author.status !== 'active' && <Tag tone="warning">{STATUSES[author.status]}</Tag>}
+    </p>
+    {side.copies.map((copy, index) => (
+      <Evidence key={index} copy={copy} />
+    ))}
+    {side.copies.length === 0 && <p className="faint">The copy of this content is no longer available.</p>}
+    <Reasons reasons={side.reasons} />
+    {author && <Earlier actions={side.earlier} />}
+    <div className="row">
+      {choicesFor(target, side).map(({ decision, label, question, effect, done }) => (
+        <Confirm
+          key={decision}
+          label={label}
+          question={question}
+          harmless={decision === 'dismiss'}
+          mutation={deciding}
+          variables={{ id: side.report_id, decision, done }}
+        >
+          <p>{effect}</p>
+          <p className="faint">This closes the whole card and erases its copy.</p>
+        </Confirm>
+      ))}
+    </div>
+  </div>
+);
+
+const Card = ({ target, deciding }) => (
+  <article className="card">
+    <div className="row">
+      <h3>{TYPES[target.type]}</h3>
+      <Tag>{counted(target.count, 'report')}</Tag>
+      {POST_STATES[target.post_state] && <Tag tone="warning">{POST_STATES[target.post_state]}</Tag>}
+      <span className={`end ${target.waited_ms > LONG_WAIT ? 'tag warning' : 'faint'}`}>
+        Waiting {duration(target.waited_ms)}
+      </span>
+    </div>
+    {target.sides.length > 1 && <p className="faint">They reported each other. Act under the one at fault.</p>}
+    {target.sides.map((side) => (
+      <Side key={side.report_id} target={target} side={side} deciding={deciding} />
+    ))}
+  </article>
+);
+
 export function Reports() {
   const queue = usePages('/mod/reports', 'targets', { refetchInterval: MINUTE });
   const deciding = useChange(({ id, decision }) => call('POST', `/mod/reports/${id}/decision`, { decision }));
+  const waiting = queue.data?.pages[0].waiting;
+  const empty = (
+    <Empty sign="✓" title="No reports are waiting">
+      New ones appear here within a minute.
+    </Empty>
+  );
   return (
     <>
-      <Failure error={deciding.error?.code === 'report_closed' && deciding.error} />
-      <Listing query={queue} empty="No reports are waiting.">
+      <div className="row">
+        <h2 className="grow">{waiting ? counted(waiting, 'open report') : 'Reports'}</h2>
+        <button disabled={queue.isFetching} onClick={() => queue.refetch()}>
+          Refresh
+        </button>
+      </div>
+      <div className="pinned">
+        <Failure error={deciding.error?.code === 'report_closed' && deciding.error} />
+        {deciding.isSuccess && (
+          <Notice>
+            {deciding.variables.done} {deciding.data.removal_postponed && POSTPONED}
+          </Notice>
+        )}
+      </div>
+      <Listing query={queue} empty={empty}>
         {queue.items.map((target) => (
-          <article key={target.sides[0].report_id} className="card">
-            <div className="row">
-              <h2>{TYPES[target.type]}</h2>
-              <span className="tag">{counted(target.count, 'report')}</span>
-              {POST_STATES[target.post_state] && <span className="tag warning">{POST_STATES[target.post_state]}</span>}
-              <span className="grow" />
-              <span className={target.waited_ms > LONG_WAIT ? 'tag warning' : 'faint'} title={when(target.since)}>
-                Waiting {duration(target.waited_ms)}
-              </span>
-            </div>
-            {target.sides.map((side) => (
-              <Side key={side.report_id} target={target} side={side} deciding={deciding} />
-            ))}
-          </article>
+          <Card key={target.sides[0].report_id} target={target} deciding={deciding} />
         ))}
       </Listing>
     </>

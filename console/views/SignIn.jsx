@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { SIGN_IN_LINK_LIFE } from '../../rules/limits.js';
 import { Field, Form } from '../components/Form.jsx';
 import { Notice } from '../components/Notice.jsx';
 import { call, setToken } from '../services/api.js';
 import { useRead } from '../services/queries.js';
+import { duration } from '../wording.js';
 
 const HOME = '/console/';
 
@@ -16,13 +18,19 @@ export function OpenLink({ linkToken }) {
     },
   });
   return (
-    <Form action="Sign in" mutation={verify} onSubmit={verify.mutate} onCancel={() => window.location.replace(HOME)}>
+    <Form
+      action="Sign in"
+      mutation={verify}
+      onSubmit={verify.mutate}
+      cancel="Ask for a new link"
+      onCancel={() => window.location.replace(HOME)}
+    >
       <p>Sign in to the console in this tab.</p>
     </Form>
   );
 }
 
-export function AskForLink() {
+export function AskForLink({ ended }) {
   const demo = useRead('/config').data?.demo;
   const ask = useMutation({
     async mutationFn({ email }) {
@@ -32,10 +40,19 @@ export function AskForLink() {
   });
   return (
     <Form action="Send the link" mutation={ask} onSubmit={ask.mutate}>
-      <Field label="Email" name="email" inputMode="email" autoComplete="email" required />
-      {demo && <p className="faint">This is a demo. Its sample moderator is moderator@hena.example.</p>}
+      {ended && <Notice warning>Your sign-in has ended. Ask for a new link.</Notice>}
+      <Field label="Email" name="email" inputMode="email" autoComplete="email" dir="ltr" required />
+      {demo && (
+        <p className="faint">This is a demo. Unless it was started empty, moderator@hena.example is a moderator.</p>
+      )}
       {ask.isSuccess && (
-        <Notice>{ask.data?.link ? <a href={ask.data.link}>Open the link</a> : 'Check your mail for a link.'}</Notice>
+        <Notice>
+          {ask.data?.link ? (
+            <a href={ask.data.link}>Open the link</a>
+          ) : (
+            `Check your mail for a link. It works once, for ${duration(SIGN_IN_LINK_LIFE)}.`
+          )}
+        </Notice>
       )}
     </Form>
   );

@@ -1,8 +1,11 @@
+import { useState } from 'react';
+import { SHEET_MAX_BYTES } from '../../rules/moderation.js';
 import { Field } from '../components/Form.jsx';
 import { Failure, Notice } from '../components/Notice.jsx';
-import { call } from '../services/api.js';
+import { upload } from '../services/api.js';
+import { goBack } from '../services/place.js';
 import { useChange } from '../services/queries.js';
-import { counted } from '../wording.js';
+import { counted, isolated } from '../wording.js';
 
 const Lines = ({ title, total, lines }) =>
   total > 0 && (
@@ -10,7 +13,7 @@ const Lines = ({ title, total, lines }) =>
       <h3>
         {title} ({total.toLocaleString('en')})
       </h3>
-      <ul className="scrolling" tabIndex={0}>
+      <ul className="scrolling typed" tabIndex={0} aria-label={title}>
         {lines.map((line, index) => (
           <li key={index}>{line}</li>
         ))}
@@ -19,13 +22,25 @@ const Lines = ({ title, total, lines }) =>
     </section>
   );
 
-export function VenueImport({ onClose }) {
-  const upload = useChange(({ file, preview }) => call('POST', `/mod/venues/import?preview=${preview}`, file));
-  const { file, preview } = upload.variables ?? {};
-  const outcome = upload.data;
+const Progress = ({ stage, percent }) => (
+  <label className="notice stack">
+    {stage}…{percent > 0 && ` ${percent}%`}
+    <progress value={percent} max={100} />
+  </label>
+);
+
+export function VenueImport() {
+  const [progress, setProgress] = useState(null);
+  const sending = useChange(({ file, preview }) => {
+    if (file.size > SHEET_MAX_BYTES) throw new Error(`This file is over ${SHEET_MAX_BYTES / 2 ** 20} MB. Split it.`);
+    setProgress({ stage: 'Sending' });
+    return upload(`/mod/venues/import?preview=${preview}`, file, setProgress);
+  });
+  const { file, preview } = sending.variables ?? {};
+  const outcome = sending.data;
 
   function choose({ target }) {
-    if (target.files[0]) upload.mutate({ file: target.files[0], preview: true });
+    if (target.files[0]) sending.mutate({ file: target.files[0], preview: true });
     // Lets the same file be chosen again once it has been corrected.
     target.value = '';
   }
@@ -34,31 +49,29 @@ export function VenueImport({ onClose }) {
     <div className="card">
       <h2>Import venues</h2>
       <Field
-        label="A UTF-8 CSV file with the columns name, lat and lng"
+        label="A UTF-8 CSV file with the columns name, lat, lng and, if wanted, radius"
         type="file"
+        dir="ltr"
         accept=".csv,text/csv"
-        disabled={upload.isPending}
+        disabled={sending.isPending}
         onChange={choose}
       />
-      {upload.isPending && (
-        <Notice>
-          {preview ? 'Checking' : 'Importing'} {file.name}… <progress aria-label="Progress" />
-        </Notice>
-      )}
-      <Failure error={upload.error} />
+      {sending.isPending && <Progress {...progress} />}
+      <Failure error={sending.error} />
       {outcome && (
         <Notice>
-          {file.name}: {counted(outcome.added, 'venue')} {preview ? 'to add' : 'added'}, {outcome.existing} already
-          here, {counted(outcome.problem_count, 'row')} left out.
+          <bdi dir="ltr">{file.name}</bdi>: {counted(outcome.added, 'venue')} {preview ? 'to add' : 'added'},{' '}
+          {outcome.existing.toLocaleString('en')} already here, {counted(outcome.problem_count, 'row')} left out.
+          {preview && ' Nothing is saved yet.'}
         </Notice>
       )}
       <div className="row">
         {outcome?.added > 0 && preview && (
-          <button className="primary" onClick={() => upload.mutate({ file, preview: false })}>
+          <button className="primary" onClick={() => sending.mutate({ file, preview: false })}>
             Add {counted(outcome.added, 'venue')}
           </button>
         )}
-        <button onClick={onClose}>Back to venues</button>
+        <button onClick={goBack}>Back to venues</button>
       </div>
       {outcome && (
         <>
@@ -70,12 +83,14 @@ export function VenueImport({ onClose }) {
           <Lines
             title="Close neighbours, which do better as one wall"
             total={outcome.neighbour_count}
-            lines={outcome.neighbours.map(({ line, name, other }) => `Line ${line}: ${name} is next to ${other}`)}
+            lines={outcome.neighbours.map(
+              ({ line, name, other }) => `Line ${line}: ${isolated(name)} is next to ${isolated(other)}`,
+            )}
           />
           <Lines
             title="New venues"
             total={outcome.added}
-            lines={outcome.sample.map(({ name, lat, lng }) => `${lat}, ${lng} · ${name}`)}
+            lines={outcome.sample.map(({ name, lat, lng }) => `${lat}, ${lng} · ${isolated(name)}`)}
           />
         </>
       )}

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { NEIGHBOUR_M } from '../../rules/moderation.js';
 import { readConfig } from '../config.js';
-import { openHena } from '../context.js';
+import { withHena } from '../context.js';
 import { importVenues } from '../moderation/venues/importing.js';
 import { Refusal } from '../platform/refusal.js';
 import { SetupError } from '../platform/setupError.js';
@@ -25,15 +25,13 @@ async function importFile(file, options) {
   const bytes = await readFile(file).catch(({ code }) => {
     throw new SetupError(`Cannot read ${file} (${code}).`);
   });
-  const hena = await openHena(readConfig('task', options));
-  try {
-    const { preview } = options;
-    printResult(await importVenues(hena, bytes, { preview, onProgress: printProgress }), preview);
-  } catch (error) {
+  const { preview } = options;
+  const result = await withHena(readConfig('task', options), (hena) =>
+    importVenues(hena, bytes, { preview, onProgress: printProgress }),
+  ).catch((error) => {
     throw error instanceof Refusal ? new SetupError(error.describe('en').message) : error;
-  } finally {
-    await hena.close();
-  }
+  });
+  printResult(result, preview);
 }
 
 export function addVenueCommands(program, withData) {
