@@ -5,6 +5,9 @@ import { addModerationCommands } from './commands/moderation.js';
 import { demo, serve } from './commands/run.js';
 import { SetupError } from './platform/setupError.js';
 
+// The database holds the signing secret, and its folder may have been made by someone else, open to all.
+process.umask(0o077);
+
 const hena = new Command('hena').description('The Hena server and its operator’s tasks.');
 
 const withData = (command) => command.option('--data <dir>', 'folder for the database, photos and chat keys');

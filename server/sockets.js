@@ -41,6 +41,8 @@ export function serveSockets(hena) {
   io.on('connection', (socket) => {
     const { viewer } = socket.data;
     socket.join([userRoom(viewer.id), sessionRoom(viewer.session)]);
+    // A sign-out or suspension since the handshake's check was announced before this socket was in its rooms.
+    identify(socket).catch(() => socket.disconnect(true));
     socket.emit('clock', { now: iso(hena.clock.now()) });
 
     socket.on('wall:join', async (...args) => {

@@ -50,6 +50,16 @@ test(
   },
 );
 
+test('a sign-out during the handshake still closes the socket', { timeout: 60 * SECOND }, async (t) => {
+  const world = await createWorld(t);
+  const nour = await world.visitor('Nour');
+  // The limit on connections is spent after the session is checked, and before the socket is let in.
+  t.mock.method(world.hena, 'spend', (limit) => limit === 'joins' && nour.post('/auth/sign-out'));
+  const socket = await nour.listen(null);
+  if (socket.connected) await socket.next('disconnect');
+  assert.equal(world.hena.live.io.sockets.sockets.size, 0);
+});
+
 test('long polling is refused', async (t) => {
   const { guest } = await createWorld(t);
   assert.equal((await guest.call('GET', '/socket.io/?EIO=4&transport=polling')).status, 400);
