@@ -13,16 +13,21 @@ function boxesAround(venues) {
   return boxes;
 }
 
-/** Looks venues up by id, or by a point: the one with the nearest centre among those whose radius holds it. */
-export function indexVenues(venues) {
+function lookups(venues) {
   const byId = new Map(venues.map((venue) => [venue.id, venue]));
   const boxes = venues.length > 0 ? boxesAround(venues) : null;
+  return {
+    get: (id) => byId.get(id),
+    around: ({ lat, lng }) => boxes?.search(lng, lat, lng, lat).map((position) => venues[position]) ?? [],
+  };
+}
 
+function withRule({ get, around }) {
+  /** The venue with the nearest centre among those whose radius holds the point. */
   function venueAt(point) {
     let nearest;
     let least = Infinity;
-    for (const position of boxes?.search(point.lng, point.lat, point.lng, point.lat) ?? []) {
-      const venue = venues[position];
+    for (const venue of around(point)) {
       const metres = metresBetween(venue, point);
       if (metres > venue.radius_m || metres >= least) continue;
       nearest = venue;
@@ -38,5 +43,21 @@ export function indexVenues(venues) {
     return { status: venue ? 'venue' : 'none', venue };
   }
 
-  return { venueAt, resolve, get: (id) => byId.get(id) };
+  return { get, venueAt, resolve };
+}
+
+/** Looks venues up by id or by a point. `withEdits(rows)` lays a few changed rows over them without indexing anew. */
+export function indexVenues(venues) {
+  const all = lookups(venues);
+
+  function withEdits(rows) {
+    const replaced = new Set(rows.map(({ id }) => id));
+    const edited = lookups(rows.filter(({ active }) => active));
+    return withRule({
+      get: (id) => (replaced.has(id) ? edited : all).get(id),
+      around: (point) => [...all.around(point).filter(({ id }) => !replaced.has(id)), ...edited.around(point)],
+    });
+  }
+
+  return { ...withRule(all), withEdits };
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { VENUE_RADIUS_M } from '../../../rules/limits.js';
 import { cleanText } from '../../../rules/text.js';
 import { Refusal, requireText } from '../../platform/refusal.js';
-import { publishVenues } from '../../presence/venues.js';
+import { changeVenue } from '../../presence/venues.js';
 import { record } from '../audit.js';
 import { readCoordinates } from './fields.js';
 import { findNeighbours } from './neighbours.js';
@@ -36,12 +36,11 @@ function readForm({ name, coordinates, radius_m, active }) {
 }
 
 async function save(hena, moderator, action, venue, write) {
-  await hena.db.transaction([venue.id], async (tx) => {
+  await changeVenue(hena, venue.id, async (tx) => {
     if (!(await write(tx.query).returning('id').executeTakeFirst())) throw new Refusal('not_found');
     const detail = venue.active ? venue.name : `${venue.name} (inactive)`;
     await record(hena, tx, { moderatorId: moderator.id, action, detail });
   });
-  await publishVenues(hena);
   return { venue: presentVenue(venue), neighbours: venue.active ? await findNeighbours(hena.db, venue) : [] };
 }
 

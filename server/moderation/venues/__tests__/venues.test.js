@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MOST_EDITS } from '../../../presence/venues.js';
 import { createWorld } from '../../../testing/world.js';
 import { hire } from '../../__tests__/moderators.js';
 
@@ -69,6 +70,26 @@ test('two imports at once add each venue once, and the pages hold them all', asy
     after = page.next;
   }
   assert.deepEqual([ids.length, new Set(ids).size], [120, 120]);
+});
+
+test('a venue moves, closes and reopens, however many edits came before and across a restart', async (t) => {
+  const { world, moderator } = await withModerator(t);
+  const { id } = world.cafe;
+  let before = world.cafe;
+  for (let edit = 0; edit < MOST_EDITS + 3; edit += 1) {
+    const [point, active] = [{ lat: 20 + edit / 100, lng: 31 }, edit % 3 !== 1];
+    await moderator.put(`/mod/venues/${id}`, {
+      name: `Café ${edit}`,
+      coordinates: `${point.lat}, 31`,
+      radius_m: 50,
+      active,
+    });
+    if (edit === 3) await world.restart();
+    const { venueAt, get } = world.hena.venues;
+    const name = active ? `Café ${edit}` : undefined;
+    assert.deepEqual([venueAt(before), venueAt(point)?.name, get(id)?.name], [undefined, name, name]);
+    before = point;
+  }
 });
 
 test('every venue of a list longer than one read can be entered', async (t) => {
