@@ -2,6 +2,7 @@ import { eraseAccounts } from './accounts/erasure.js';
 import { expireSessions } from './accounts/sessions.js';
 import { eraseChats, lapseOpeners } from './chat/ending.js';
 import { createPhotoLinks } from './photos/links.js';
+import { carryOutDueEffects } from './moderation/effects.js';
 import { removeDiscardedPhotos } from './photos/photos.js';
 import { createClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/index.js';
@@ -27,6 +28,7 @@ const JOBS = [
   lapseOpeners,
   rotateWatchedPrompts,
   eraseOverdueReports,
+  carryOutDueEffects,
   removeDiscardedPhotos,
   expireSessions,
   sweep('sign_in_links', 'expires_at'),

@@ -1,19 +1,26 @@
-import { reinstate, suspend } from '../accounts/standing.js';
-import { findUserByEmail, requireEmail } from '../accounts/users.js';
+import { findUser, findUserByEmail, requireEmail } from '../accounts/users.js';
 import { iso } from '../platform/clock.js';
 import { Refusal } from '../platform/refusal.js';
 import { earlierActions, record } from './audit.js';
+import { carryOut, order } from './effects.js';
 import { readPage } from './paging.js';
 
-const recorded = (action, change) => async (hena, moderator, userId) => {
-  if (userId === moderator.id) throw new Refusal('own_target');
-  const changed = await change(hena, userId);
-  if (changed) await record(hena, hena.db, { moderatorId: moderator.id, action, subjectId: userId });
-  return { changed };
-};
+const APPLIES_TO = { suspend: 'active', reinstate: 'suspended' };
 
-export const suspendAccount = recorded('suspend', suspend);
-export const reinstateAccount = recorded('reinstate', reinstate);
+/** Records and orders 'suspend' or 'reinstate', under the user's lock. Resolves to the order, if it changes anything. */
+export async function orderStanding(hena, tx, moderator, action, userId) {
+  if (userId === moderator.id) throw new Refusal('own_target');
+  const ordered =
+    (await findUser(tx, userId))?.status === APPLIES_TO[action] && (await order(hena, tx, action, userId));
+  if (ordered) await record(hena, tx, { moderatorId: moderator.id, action, subjectId: userId });
+  return ordered;
+}
+
+export async function changeStanding(hena, moderator, action, userId) {
+  const ordered = await hena.db.transaction([userId], (tx) => orderStanding(hena, tx, moderator, action, userId));
+  if (ordered) await carryOut(hena, ordered);
+  return { changed: Boolean(ordered) };
+}
 
 /** By the whole address only, so that the console is no directory of users. */
 export async function findAccount(hena, typed) {

@@ -1,6 +1,6 @@
 import { findUser } from '../accounts/users.js';
 import { FLAG, oneOf, route, TEXT } from '../platform/routing.js';
-import { findAccount, listDeletions, reinstateAccount, suspendAccount } from './accounts.js';
+import { changeStanding, findAccount, listDeletions } from './accounts.js';
 import { listAudit } from './audit.js';
 import { PAGED } from './paging.js';
 import { listTemplates, saveTemplate } from './prompts.js';
@@ -25,11 +25,10 @@ export const moderationRoutes = [
 
   // A POST, to keep the address out of URLs and so out of a proxy's log.
   staffRoute('POST /mod/accounts/find', { body: { email: TEXT } }, (hena, { body }) => findAccount(hena, body.email)),
-  staffRoute('POST /mod/accounts/:id/suspend', {}, (hena, { viewer, params }) =>
-    suspendAccount(hena, viewer, params.id),
-  ),
-  staffRoute('POST /mod/accounts/:id/reinstate', {}, (hena, { viewer, params }) =>
-    reinstateAccount(hena, viewer, params.id),
+  ...['suspend', 'reinstate'].map((action) =>
+    staffRoute(`POST /mod/accounts/:id/${action}`, {}, (hena, { viewer, params }) =>
+      changeStanding(hena, viewer, action, params.id),
+    ),
   ),
   pagedRoute('GET /mod/deletions', listDeletions),
 
