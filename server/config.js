@@ -37,6 +37,7 @@ export function readConfig(mode, options = {}, env = process.env) {
     // Long enough for a photo on a slow connection.
     timeToSendRequest: 2 * MINUTE,
     timeToFinishAtShutdown: 10 * SECOND,
+    mostUnknownPollers: 2000,
     metricsPort: settings.METRICS_PORT && Number(settings.METRICS_PORT),
     smtpUrl: settings.SMTP_URL,
     smtpTimeout: PATIENCE,

@@ -1,7 +1,7 @@
 import { admit } from './accounts/sessions.js';
 import { iso } from './platform/clock.js';
 import { asRefusal } from './platform/errors.js';
-import { sessionRoom, userRoom } from './platform/realtime.js';
+import { boundUnknownPollers, sessionRoom, userRoom } from './platform/realtime.js';
 import { languageOf, Refusal } from './platform/refusal.js';
 import { joinWall } from './wall/joining.js';
 
@@ -17,6 +17,8 @@ export function serveSockets(hena) {
     const authorization = asText(auth.token) ? `Bearer ${auth.token}` : headers.authorization;
     return { ...(await admit(hena, authorization, 'member')), language: data.language };
   }
+
+  boundUnknownPollers(io, hena.config.mostUnknownPollers);
 
   io.engine.use((request, response, next) => {
     response.setHeader('x-server-time', iso(hena.clock.now()));

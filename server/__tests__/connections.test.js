@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { test } from 'node:test';
 import { SECOND } from '../../rules/limits.js';
+import { connectSocket } from '../testing/client.js';
 import { createWorld } from '../testing/world.js';
 
 /** A request whose headers the server has read, and whose body is yet to be sent. */
@@ -60,7 +61,12 @@ test('a sign-out during the handshake still closes the socket', { timeout: 60 * 
   assert.equal(world.hena.live.io.sockets.sockets.size, 0);
 });
 
-test('long polling is refused', async (t) => {
-  const { guest } = await createWorld(t);
-  assert.equal((await guest.call('GET', '/socket.io/?EIO=4&transport=polling')).status, 400);
+test('long polling works, and sessions that never sign in cannot pile up', async (t) => {
+  const world = await createWorld(t, { mostUnknownPollers: 3 });
+  const { token } = await world.visitor('Nour');
+  const socket = await connectSocket(world.url, token, { transports: ['polling'] });
+  for (let i = 0; i < 10; i += 1) await (await fetch(`${world.url}/socket.io/?EIO=4&transport=polling`)).text();
+  assert.equal(world.hena.live.io.engine.clientsCount, 1 + 3);
+  assert.equal((await socket.join(world.cafe.id)).ok, true);
+  socket.close();
 });

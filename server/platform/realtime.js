@@ -13,15 +13,20 @@ const wallRooms = (venueId) => [wallRoom(venueId), ...LANGUAGES.map((language) =
 /** The venues whose walls a socket hears. */
 export const wallsOf = (socket) => [...socket.rooms].flatMap((room) => /^wall:([^:]+)$/.exec(room)?.[1] ?? []);
 
+/** Anyone can open long-polling sessions without holding a connection, so only the newest wait to be signed in. */
+export function boundUnknownPollers(io, most) {
+  const waiting = new Set();
+  io.engine.on('connection', (session) => {
+    if (session.transport.name !== 'polling') return;
+    waiting.add(session.once('close', () => waiting.delete(session)));
+    if (waiting.size > most) waiting.values().next().value.close(true);
+  });
+  io.on('connection', (socket) => waiting.delete(socket.conn));
+}
+
 /** Everything that the server says over sockets, to users and to its other instances. */
 export function createRealtime({ shared = false } = {}) {
-  const io = new Server({
-    serveClient: false,
-    // A long-polling session would need sticky routing, and anyone could open thousands without holding a connection.
-    transports: ['websocket'],
-    connectTimeout: 15 * SECOND,
-    maxHttpBufferSize: 4096,
-  });
+  const io = new Server({ serveClient: false, connectTimeout: 15 * SECOND, maxHttpBufferSize: 4096 });
   const announcements = new EventEmitter();
   let linked = true;
 
