@@ -5,6 +5,8 @@ import { PHOTO_MAX_SIDE } from '../../rules/limits.js';
 import { Refusal } from '../platform/refusal.js';
 
 const MAX_MEGAPIXELS = 52;
+// A GIF, or a progressive JPEG or PNG, cannot be shrunk as it is read: it is held whole, at up to 8 bytes a pixel.
+const MAX_WHOLE_MEGAPIXELS = 13;
 const THUMB_SIDE = 560;
 
 // Uploads are untrusted, so only the four everyday decoders may run, each on one thread with nothing kept.
@@ -20,8 +22,11 @@ const fit = (side) => ({ width: side, height: side, fit: 'inside', withoutEnlarg
 const unreadable = () => Promise.reject(new Refusal('photo_unreadable'));
 
 async function encode(bytes) {
-  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(unreadable);
-  if (width * height > MAX_MEGAPIXELS * 1e6) throw new Refusal('photo_too_many_pixels', {}, { max: MAX_MEGAPIXELS });
+  const { width, height, format, isProgressive } = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(unreadable);
+  const max = isProgressive || format === 'gif' ? MAX_WHOLE_MEGAPIXELS : MAX_MEGAPIXELS;
+  if (width * height > max * 1e6) throw new Refusal('photo_too_many_pixels', {}, { max });
 
   const full = await sharp(bytes, { failOn: 'error' })
     .autoOrient()

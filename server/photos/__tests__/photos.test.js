@@ -44,3 +44,23 @@ test('files that are no picture, too large or absurdly big are refused', async (
     upload(await picture(8000, 7000).jpeg({ optimiseCoding: false }).toBuffer()),
   );
 });
+
+test('a picture that must be held whole to be read has a lower limit of pixels', async (t) => {
+  const world = await createWorld(t);
+  const me = await world.visitor('Me');
+  const large = () => picture(4000, 3500);
+  await me.post('/photos', upload(await large().jpeg().toBuffer()));
+  for (const whole of [
+    large().jpeg({ progressive: true }),
+    large().png({ progressive: true }),
+    large().gif({ effort: 1 }),
+  ]) {
+    const { message } = await me.refused(
+      '413 photo_too_many_pixels',
+      'POST',
+      '/photos',
+      upload(await whole.toBuffer()),
+    );
+    assert.match(message, /13 megapixels/);
+  }
+});
