@@ -10,7 +10,8 @@ import { findUser } from './users.js';
 const EDITABLE = { line: optional(TEXT), photo_id: optional(ID) };
 const YEAR = { type: ['integer', 'string'] };
 // Declared only so that trying to change one gets its own refusal.
-const FIXED = Object.fromEntries(FIXED_FIELDS.map((field) => [field, optional({ ...YEAR, readOnly: true })]));
+const ANY_FIXED_VALUE = { type: ['integer', 'string'], readOnly: true };
+const FIXED = Object.fromEntries(FIXED_FIELDS.map((field) => [field, optional(ANY_FIXED_VALUE)]));
 
 export const accountRoutes = [
   route('GET /config', { access: 'open' }, ({ config }) => ({ demo: config.demo, contact_email: config.contactEmail })),
