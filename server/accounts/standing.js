@@ -10,8 +10,7 @@ const findWallsWithName = statement((q, $) =>
     .selectFrom(
       sql`(select venue_id from presences where user_id = ${$.userId}
     union select venue_id from posts where author_id = ${$.userId} and anonymous = 0
-    union select venue_id from comments join posts on posts.id = post_id
-      where comments.author_id = ${$.userId} and comments.anonymous = 0)`.as('walls'),
+    union select venue_id from comments where author_id = ${$.userId} and anonymous = 0)`.as('walls'),
     )
     .select('venue_id'),
 );

@@ -49,8 +49,7 @@ const findEncounter = statement((q, $) =>
         exists (select 1 from presences mine join presences theirs on theirs.venue_id = mine.venue_id
           where mine.user_id = me.id and theirs.user_id = them.id)
         or exists (select 1 from posts where author_id = them.id and venue_id = ${$.venueId} and anonymous = 0 and state = 'shown')
-        or exists (select 1 from comments join posts on posts.id = post_id
-          where comments.author_id = them.id and comments.anonymous = 0 and venue_id = ${$.venueId}))))`,
+        or exists (select 1 from comments where author_id = them.id and anonymous = 0 and venue_id = ${$.venueId}))))`,
     ),
 );
 

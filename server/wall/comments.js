@@ -16,9 +16,10 @@ const measureThread = statement((q, $) =>
     .where('post_id', '=', $.post_id),
 );
 const insertComment = statement((q, $) =>
-  q
-    .insertInto('comments')
-    .values(slots($, 'id', 'post_id', 'parent_id', 'author_id', 'client_id', 'anonymous', 'text', 'created_at')),
+  q.insertInto('comments').values({
+    ...slots($, 'id', 'venue_id', 'post_id', 'parent_id'),
+    ...slots($, 'author_id', 'client_id', 'anonymous', 'text', 'created_at'),
+  }),
 );
 const findWithReplies = statement((q, $) =>
   q
@@ -48,6 +49,7 @@ export async function createComment(hena, viewer, postId, body) {
   const draft = {
     ...body,
     id: randomUUID(),
+    venue_id: viewer.venue_id,
     post_id: postId,
     author_id: viewer.id,
     anonymous: Number(body.anonymous),

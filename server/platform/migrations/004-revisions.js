@@ -13,8 +13,15 @@ const changed = (...columns) => columns.map((name) => `old.${name} is distinct f
 
 const WALLS_WITH_NAME = `select venue_id from presences where user_id = new.id
   union select venue_id from posts where author_id = new.id and anonymous = 0
-  union select venue_id from comments join posts on posts.id = post_id
-    where comments.author_id = new.id and comments.anonymous = 0`;
+  union select venue_id from comments where author_id = new.id and anonymous = 0 and venue_id is not null`;
+
+// Finds those walls from two indexes alone, however much the user has written.
+const NAME_INDEXES = [
+  'alter table comments add column venue_id text',
+  'update comments set venue_id = (select venue_id from posts where posts.id = comments.post_id)',
+  'create index comments_named on comments (author_id, anonymous, venue_id)',
+  'create index posts_named on posts (author_id, anonymous, venue_id)',
+];
 
 /** By name: the event, what it revises, and any condition. Reactions are counted on their post's row. */
 const TRIGGERS = {
@@ -58,6 +65,7 @@ const DIALECTS = {
 export async function trackRevisions(query, kind) {
   const { token, onConflict, clearOlder, trigger } = DIALECTS[kind];
   const definitions = [
+    ...NAME_INDEXES,
     `create table revisions (
       venue_id text not null,
       topic text not null,
