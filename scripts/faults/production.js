@@ -13,7 +13,7 @@ import { relayTo } from '../../server/testing/relay.js';
 
 export const MODERATOR = 'moderator@example.com';
 const HEAP_CAP_MB = 192;
-const RESIDENT_CAP_MB = 768;
+const RESIDENT_CAP_MB = 1024;
 // What Postfix allows one client by default.
 const MAIL_CONNECTIONS = 50;
 

@@ -15,19 +15,15 @@ sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `Vip
 sharp.cache(false);
 sharp.concurrency(1);
 
-// Leaves half of Node's thread pool for key files.
+// The app sends photos already shrunk. Larger ones cost far more memory and time, so they have a queue of their own.
+// Together the two leave one of Node's four pool threads for key files.
 const twoAtATime = pLimit(2);
+const oneLargeAtATime = pLimit(1);
 
 const fit = (side) => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
 const unreadable = () => Promise.reject(new Refusal('photo_unreadable'));
 
 async function encode(bytes) {
-  const { width, height, format, isProgressive } = await sharp(bytes, { limitInputPixels: false })
-    .metadata()
-    .catch(unreadable);
-  const max = isProgressive || format === 'gif' ? MAX_WHOLE_MEGAPIXELS : MAX_MEGAPIXELS;
-  if (width * height > max * 1e6) throw new Refusal('photo_too_many_pixels', {}, { max });
-
   const full = await sharp(bytes, { failOn: 'error' })
     .autoOrient()
     .resize(fit(PHOTO_MAX_SIDE))
@@ -43,4 +39,12 @@ async function encode(bytes) {
 }
 
 /** An upright JPEG with no metadata, its small variant and its blurhash. */
-export const encodePhoto = (bytes) => twoAtATime(encode, bytes);
+export async function encodePhoto(bytes) {
+  const { width, height, format, isProgressive } = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(unreadable);
+  const max = isProgressive || format === 'gif' ? MAX_WHOLE_MEGAPIXELS : MAX_MEGAPIXELS;
+  if (width * height > max * 1e6) throw new Refusal('photo_too_many_pixels', {}, { max });
+
+  return (width * height > PHOTO_MAX_SIDE ** 2 ? oneLargeAtATime : twoAtATime)(encode, bytes);
+}
