@@ -37,23 +37,26 @@ async function readTies({ db, clock }, viewerId, venueId) {
 
 const othersIn = (sight, { rows }) => rows.filter((row) => row.person_id !== sight.viewerId && sight.sees(row.side));
 
-const encodeFace = encoderFor((hena, row) => ({ ...presentAuthor(hena, row), here_now: Boolean(row.here_now) }));
+const encodeFace = encoderFor((hena, row) =>
+  Object.assign(presentAuthor(hena, row), { here_now: Boolean(row.here_now) }),
+);
 
-const encodeCard = encoderFor((hena, row) => ({
-  ...presentPerson(hena, row),
-  here_now: Boolean(row.here_now),
-  following: row.following,
-  follows_you: row.follows_you,
-  my_like: row.my_like,
-  posts: row.posts
-    .filter((post, place) => !row.person_reported && !(row.reported_places & (1 << place)))
-    .map((post) => ({
-      id: post.id,
-      text: post.text,
-      photo: hena.photoLinks.present(post.photo),
-      created_at: iso(post.created_at),
-    })),
-}));
+const encodeCard = encoderFor((hena, row) =>
+  Object.assign(presentPerson(hena, row), {
+    here_now: Boolean(row.here_now),
+    following: row.following,
+    follows_you: row.follows_you,
+    my_like: row.my_like,
+    posts: row.posts
+      .filter((post, place) => !row.person_reported && !(row.reported_places & (1 << place)))
+      .map((post) => ({
+        id: post.id,
+        text: post.text,
+        photo: hena.photoLinks.present(post.photo),
+        created_at: iso(post.created_at),
+      })),
+  }),
+);
 
 const cardFor = (sight, ties, { person_id: id, posts }) => ({
   person_reported: sight.hasReported(id),

@@ -12,7 +12,9 @@ export function encoderFor(present) {
     if (!byRow.has(row)) byRow.set(row, new Map());
     const variants = byRow.get(row);
     const key = Object.values(personal).join();
-    if (!variants.has(key)) variants.set(key, Buffer.from(JSON.stringify(present(hena, { ...row, ...personal }))));
+    // Node 20 spreads objects several times more slowly than it assigns them.
+    if (!variants.has(key))
+      variants.set(key, Buffer.from(JSON.stringify(present(hena, Object.assign({}, row, personal)))));
     return variants.get(key);
   };
 }
