@@ -1,6 +1,6 @@
 import { westernDigits } from './text.js';
 
-export const ADULT_AGE = 18;
+const ADULT_AGE = 18;
 const OLDEST_AGE = 120;
 const LONGEST_EMAIL = 254;
 const EMAIL = /^[a-z0-9.!#$%&'*+/=?^_`{|}~-]+@[a-z0-9-]+(\.[a-z0-9-]+)+$/;

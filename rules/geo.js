@@ -1,4 +1,4 @@
-export const METRES_PER_DEGREE = 111_195;
+const METRES_PER_DEGREE = 111_195;
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 

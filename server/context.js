@@ -1,8 +1,8 @@
 import { eraseAccounts } from './accounts/erasure.js';
 import { expireSessions } from './accounts/sessions.js';
 import { eraseChats, lapseOpeners } from './chat/ending.js';
-import { createPhotoLinks } from './photos/links.js';
 import { carryOutDueEffects } from './moderation/effects.js';
+import { createPhotoLinks } from './photos/links.js';
 import { removeDiscardedPhotos } from './photos/photos.js';
 import { createClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/index.js';

@@ -15,7 +15,7 @@ const PENDING = sql`state = 'pending'`;
  * Accounts are erased together before dawn in Cairo, so that an anonymous post does not vanish at the same moment as
  * its author's name. Never before their chats have run out, which the other side may still report.
  */
-export function erasureTime(requestedAt) {
+function erasureTime(requestedAt) {
   const nextNight = (Math.floor((requestedAt - NIGHTLY_AT_UTC) / DAY) + 1) * DAY + NIGHTLY_AT_UTC;
   return Math.max(nextNight, requestedAt + CHAT_LIFE);
 }

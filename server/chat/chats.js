@@ -10,7 +10,7 @@ import { areTogether } from './together.js';
 export const LAST_SEQ = sql`(select coalesce(max(seq), 0) from messages where messages.chat_id = chats.id)`;
 
 /** The viewer's chats before their deadline, those ended early included, with the viewer's side as `me`. */
-export const chatsOf = (q, $) =>
+const chatsOf = (q, $) =>
   q
     .selectFrom('chat_members as me')
     .innerJoin('chats', 'chats.id', 'me.chat_id')

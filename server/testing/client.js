@@ -45,7 +45,7 @@ export function createClient(url, token, headers = {}) {
 }
 
 /** A demo server's mail, as a function from an address to the newest link sent to it. */
-export const outboxOf = (guest) => async (email) =>
+const outboxOf = (guest) => async (email) =>
   (await guest.get(`/dev/outbox?email=${encodeURIComponent(email)}`)).messages[0].link;
 
 /** Asks for a sign-in link and reads it from the mail. */
