@@ -1,8 +1,8 @@
-import sharp from 'sharp';
-import { banner } from './support/conversations.js';
+import { MINUTE } from '../rules/limits.js';
+import { banner, sendLine } from './support/conversations.js';
 import { expect, OUTSIDE, test } from './support/fixtures.js';
 import { swipe } from './support/touch.js';
-import { button, heading } from './support/wall.js';
+import { button, heading, loaded, picture } from './support/wall.js';
 
 const deckOf = async (member) => (await member.api('GET', `/venues/${member.venue.id}/people`)).people;
 
@@ -81,10 +81,7 @@ test('blocking from the deck takes one tap, and the buttons then act on the card
 test('check 11: a second super like in the week is refused with the time remaining', async ({ visitor, hena }) => {
   const nour = await visitor({ name: 'Nour', path: '/app/inbox' });
   const mariam = await hena.member({ name: 'Mariam' });
-  const picture = await sharp({ create: { width: 600, height: 800, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  await nour.api('PATCH', '/me', { photo_id: (await nour.upload(picture)).id });
+  await nour.api('PATCH', '/me', { photo_id: (await nour.upload(await picture(600, 800))).id });
   const { page } = await visitor({ name: 'Omar', gender: 'man', path: `/app/people/${nour.id}` });
 
   await button(page, 'Enlarge the photo').click();
@@ -112,4 +109,18 @@ test('a deck without cards gives the true reason, and leads to Here from whereve
   await expect(heading(page, "You're offline")).toBeVisible();
   await button(page, 'Back to Here').click();
   await expect(page.getByRole('tab', { name: 'Here' })).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a sender’s photo still enlarges after its link has expired', async ({ visitor, hena }) => {
+  const salma = await visitor({ name: 'Salma', path: '/app/inbox' });
+  const nour = await hena.member({ name: 'Nour' });
+  await nour.api('PATCH', '/me', { photo_id: (await nour.upload(await picture(600, 800))).id });
+  const { page } = salma;
+  await page.goto(`/app/line/${(await sendLine(nour, salma)).id}`);
+  await expect(button(page, 'Enlarge the photo')).toBeVisible();
+  await hena.advance(21 * MINUTE);
+  const refused = page.waitForResponse((response) => response.url().includes('/photos/') && !response.ok());
+  await button(page, 'Enlarge the photo').click();
+  await refused;
+  await loaded(page.getByRole('dialog').locator('img[src*="/photos/"]'));
 });

@@ -1,9 +1,8 @@
 import { HOUR, MINUTE } from '../rules/limits.js';
 import { CAFE, expect, test } from './support/fixtures.js';
-import { button, choosePhoto, heading, openPost, picture, postSaying, write } from './support/wall.js';
+import { button, choosePhoto, heading, loaded, openPost, picture, postSaying, write } from './support/wall.js';
 
 const wallOf = (member) => member.api('GET', `/venues/${member.venue.id}/wall`);
-const loaded = (image) => expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
 
 test("check 4: a post by one user appears on the other's wall within 5 s", async ({ visitor }) => {
   const salma = await visitor({ name: 'Salma' });

@@ -12,7 +12,8 @@ const RING_AND_GAP = 4.5;
 export const colorOf = (person, colors) =>
   colors.initials[parseInt(person.id.slice(0, 4), 16) % colors.initials.length];
 
-export const initialOf = (person) => firstCharacters(person.first_name, 1).toUpperCase();
+// Alone, the letter ه looks like the digit ٥, so it is written as it begins a word.
+export const initialOf = (person) => firstCharacters(person.first_name, 1).toUpperCase().replace('ه', 'هـ');
 
 /** A person's photo or initial, or glasses for nobody. `ring` is 'here' (bright) or 'earlier' (thin and grey). */
 export default function Avatar({ person, size = 40, ring, onExpired }) {

@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../constants/look';
 import { useLargeText } from '../hooks/useLargeText';
 import { themed, useLook } from '../hooks/useLook';
@@ -6,12 +6,14 @@ import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 
+const SHORT_SCREEN = 600;
+
 /** A glowing circle, a title, a sentence, and one `action` (Button's props). It centres itself in the space given. */
 export default function EmptyState({ icon, busy, title, message, action, compact, style, children }) {
   const styles = useThemed();
   const { colors } = useLook();
   const large = useLargeText();
-  const small = compact || large;
+  const small = useWindowDimensions().height < SHORT_SCREEN || compact || large;
   return (
     <View style={[styles.state, large && styles.wide, style]}>
       <View style={[styles.circle, small && styles.smallCircle]}>

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDirection } from '../hooks/useDirection';
 import { useLook } from '../hooks/useLook';
@@ -6,7 +7,7 @@ import { useLook } from '../hooks/useLook';
 const POINTS_SIDEWAYS = /-(back|forward)|^(send|paper-plane|log-out|log-in|arrow-undo)/;
 
 /** A decorative Ionicon. Those that point along the line mirror in Arabic. */
-export default function Icon({ name, size = 20, tone = 'text', style }) {
+function Icon({ name, size = 20, tone = 'text', style }) {
   const { colors } = useLook();
   const mirrored = useDirection() === 'rtl' && POINTS_SIDEWAYS.test(name);
   return (
@@ -15,6 +16,8 @@ export default function Icon({ name, size = 20, tone = 'text', style }) {
     </View>
   );
 }
+
+export default memo(Icon);
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center' },

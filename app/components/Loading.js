@@ -3,9 +3,10 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACE } from '../constants/look';
 import { useLook } from '../hooks/useLook';
 import EmptyState from './EmptyState';
+import StateScreen from './StateScreen';
 
-/** A spinner, or once there is a `refusal`, its sentence and a way to try again. */
-export default function Loading({ refusal, onRetry }) {
+/** A spinner, or once there is a `refusal`, its sentence and a way to try again. With `fills` it scrolls by itself. */
+export default function Loading({ refusal, onRetry, fills }) {
   const { t } = useTranslation();
   const { colors } = useLook();
   if (!refusal) {
@@ -13,8 +14,9 @@ export default function Loading({ refusal, onRetry }) {
       <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} style={styles.spinner} />
     );
   }
+  const State = fills ? StateScreen : EmptyState;
   return (
-    <EmptyState
+    <State
       compact
       icon={refusal.temporary ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={t('common.notLoaded')}

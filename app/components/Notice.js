@@ -25,7 +25,10 @@ export default function Notice() {
         <Rise key={notice.message} from={-16}>
           <Tappable label={notice.message} onPress={open} style={[styles.notice, notice.danger && styles.danger]}>
             <Icon name={notice.icon} size={22} tone="card" />
-            <AppText tone="card">{notice.message}</AppText>
+            <AppText tone="card" style={styles.words}>
+              {notice.message}
+            </AppText>
+            {notice.onPress && <Icon name="chevron-forward" size={18} tone="card" />}
           </Tappable>
         </Rise>
       )}
@@ -45,5 +48,6 @@ const useThemed = themed(({ colors, floating }) => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colors.text,
   },
+  words: { flex: 1 },
   danger: { backgroundColor: colors.danger },
 }));

@@ -1,8 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { RADIUS } from '../constants/look';
 import { themed, useLook } from '../hooks/useLook';
 import Icon from './Icon';
+import LinearGradient from './LinearGradient';
 
 /** The day or night sky behind the top of a screen. With `fades` it melts into the ground; `overcast` hides its orb. */
 export default function Sky({ height, orbTop, fades, overcast }) {

@@ -4,14 +4,12 @@ import { t } from '../locales';
 import { sendLineRoute } from '../navigation/conversationRoutes';
 import { ignoreRefusal } from '../services/api';
 import { notify, notifyRefusal } from '../stores/notice';
-import { forgetPerson, sendLike, setFollowing } from '../stores/people';
+import { sendLike, setFollowing } from '../stores/people';
 import { isolate } from '../utils/text';
-import { useSafety } from './useSafety';
 
-/** What can be done to a person from any screen. Each says how it went; `like` and `block` also resolve to that. */
+/** Liking and following, from any screen. Each tells the user how it went, and `like` resolves to whether it did. */
 export function usePersonActions() {
   const navigation = useNavigation();
-  const safety = useSafety();
   return useMemo(() => {
     async function like({ id, first_name }, kind) {
       try {
@@ -27,12 +25,7 @@ export function usePersonActions() {
         return false;
       }
     }
-    async function block({ id }) {
-      const blocked = await safety.block({ user_id: id });
-      if (blocked) forgetPerson(id);
-      return blocked;
-    }
     const toggleFollow = ({ id, following }) => setFollowing(id, !following).catch(notifyRefusal);
-    return { like, block, toggleFollow };
-  }, [navigation, safety]);
+    return { like, toggleFollow };
+  }, [navigation]);
 }

@@ -41,7 +41,7 @@ function OpenChat({ chat }) {
       {thread.loaded || thread.outbox.length > 0 ? (
         <MessageList chat={chat} thread={thread} />
       ) : (
-        <Loading refusal={thread.failure} onRetry={() => syncThread(id)} />
+        <Loading fills refusal={thread.failure} onRetry={() => syncThread(id)} />
       )}
       <ChatNotice chat={chat} thread={thread} />
       <SendBar draftId={id} label={t('chat.message')} onSend={send} />

@@ -65,6 +65,15 @@ export default function ComposerView({ navigation }) {
         />
         <DraftPhoto photo={draft.photo} disabled={post.busy} onChange={(photo) => change({ photo })} />
         <Card style={styles.choices}>
+          <Toggle
+            icon="glasses-outline"
+            label={t('wall.composer.anonymous')}
+            detail={t(draft.anonymous ? 'wall.composer.anonymousOn' : 'wall.composer.named')}
+            value={draft.anonymous}
+            disabled={post.busy}
+            onChange={(anonymous) => change({ anonymous })}
+          />
+          {draft.anonymous && fewAround && <Note icon="eye-outline">{t('wall.composer.fewAround')}</Note>}
           {prompt && (
             <Toggle
               icon="sparkles-outline"
@@ -75,16 +84,7 @@ export default function ComposerView({ navigation }) {
               onChange={(on) => change({ promptId: on ? prompt.id : null })}
             />
           )}
-          <Toggle
-            icon="glasses-outline"
-            label={t('wall.composer.anonymous')}
-            detail={t(draft.anonymous ? 'wall.composer.anonymousOn' : 'wall.composer.named')}
-            value={draft.anonymous}
-            disabled={post.busy}
-            onChange={(anonymous) => change({ anonymous })}
-          />
         </Card>
-        {draft.anonymous && fewAround && <Note icon="eye-outline">{t('wall.composer.fewAround')}</Note>}
       </FormScroll>
       <View style={[styles.foot, { paddingBottom }]}>
         {!online && <Note icon="cloud-offline-outline">{t('wall.composer.offline')}</Note>}

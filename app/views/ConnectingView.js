@@ -5,5 +5,5 @@ import { refreshAccount } from '../stores/session';
 /** For a stored sign-in whose account this device does not remember. */
 export default function ConnectingView() {
   const { refusal, reload } = useFetched(refreshAccount);
-  return <Loading refusal={refusal} onRetry={reload} />;
+  return <Loading fills refusal={refusal} onRetry={reload} />;
 }

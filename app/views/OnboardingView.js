@@ -5,6 +5,7 @@ import { ageRange, GENDERS } from '../../rules/account';
 import { cairoYear } from '../../rules/calendar';
 import Checkbox from '../components/account/Checkbox';
 import LegalLinks from '../components/account/LegalLinks';
+import LineField from '../components/account/LineField';
 import PhotoButton from '../components/account/PhotoButton';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -105,15 +106,7 @@ export default function OnboardingView() {
             <PhotoButton picked={form.photo} onChosen={set('photo')} />
             <AppText tone="muted">{t('account.optional')}</AppText>
           </View>
-          <Field
-            multiline
-            grows
-            kind="line"
-            label={t('settings.line')}
-            placeholder={t('account.linePlaceholder')}
-            value={form.line}
-            onChangeText={set('line')}
-          />
+          <LineField value={form.line} onChangeText={set('line')} />
         </Card>
         <View style={styles.group}>
           <Checkbox label={t('account.accept')} value={form.accepted} onChange={set('accepted')} />

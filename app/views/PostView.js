@@ -29,7 +29,7 @@ function NoPost({ gone, refusal, onRetry }) {
   if (!atVenue) return <Away {...left} />;
   if (refusal?.code === 'not_present') return <BackToHere {...left} />;
   if (gone) return <BackToHere compact icon="leaf-outline" title={t('wall.gone')} />;
-  return <Loading refusal={refusal} onRetry={onRetry} />;
+  return <Loading fills refusal={refusal} onRetry={onRetry} />;
 }
 
 export default function PostView({ route, navigation }) {

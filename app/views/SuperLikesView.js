@@ -11,7 +11,7 @@ import { SPACE } from '../constants/look';
 import { useAction } from '../hooks/useAction';
 import { usePersonActions } from '../hooks/usePersonActions';
 import { INBOX, sendLineRoute } from '../navigation/conversationRoutes';
-import { refreshInbox, useInbox } from '../stores/inbox';
+import { useInbox } from '../stores/inbox';
 
 function SuperLike({ person, onWrite }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ function SuperLike({ person, onWrite }) {
   const likeBack = useAction(() => like(person, 'like'));
   const pass = useAction(() => like(person, 'pass'));
   return (
-    <PersonSummary person={person} onExpired={refreshInbox}>
+    <PersonSummary person={person}>
       <View style={styles.row}>
         <Button
           compact

@@ -4,6 +4,8 @@ import sharp from 'sharp';
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 export const postSaying = (page, text) => page.getByTestId('post').filter({ hasText: text });
+export const loaded = (image) =>
+  expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
 
 export const picture = (width, height) =>
   sharp({ create: { width, height, channels: 3, background: '#c87533' } })

@@ -12,7 +12,7 @@ export default function AwaitInbox({ children }) {
   return (
     <>
       <Header leave="back" title={t('inbox.title')} />
-      <Loading refusal={failure} onRetry={refreshInbox} />
+      <Loading fills refusal={failure} onRetry={refreshInbox} />
     </>
   );
 }

@@ -4,9 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { CHAT_LIFE, MINUTE } from '../../../rules/limits';
 import { CHAT_ENDING_SOON } from '../../constants/chat';
 import { RADIUS, SPACE } from '../../constants/look';
+import { useBlockButton } from '../../hooks/useBlockButton';
 import { useLargeText } from '../../hooks/useLargeText';
 import { themed } from '../../hooks/useLook';
-import { usePersonActions } from '../../hooks/usePersonActions';
 import { useSafety } from '../../hooks/useSafety';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useConfig } from '../../stores/config';
@@ -42,7 +42,7 @@ function ChatHeader({ chat, onDeleted }) {
   const { width } = useWindowDimensions();
   const large = useLargeText();
   const demo = useConfig((config) => config.demo);
-  const { block } = usePersonActions();
+  const block = useBlockButton(chat.person);
   const { report } = useSafety();
   const { person } = chat;
   const reportChat = async () => (await report('chat', chat.id)) && dismissChatNotice(chat.id, 'together');
@@ -57,7 +57,7 @@ function ChatHeader({ chat, onDeleted }) {
     });
   const buttons = (
     <>
-      <RoundButton icon="ban-outline" kind="plain" label={t('safety.block')} onPress={() => block(person)} />
+      <RoundButton kind="plain" {...block} />
       <RoundButton icon="ellipsis-horizontal" label={t('common.more')} onPress={showMore} />
     </>
   );

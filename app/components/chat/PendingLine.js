@@ -49,7 +49,7 @@ export default function PendingLine({ opener }) {
         contentContainerStyle={styles.content}
       >
         <View style={styles.intro}>
-          <PersonSummary intro person={person} onExpired={refreshInbox} />
+          <PersonSummary intro person={person} />
         </View>
         <View style={[styles.block, styles.facts]}>
           <Fact icon="hourglass-outline">{t(mine ? 'chat.line.waiting' : 'chat.line.terms')}</Fact>

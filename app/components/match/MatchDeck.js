@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { SPACE } from '../../constants/look';
+import { useBlockButton } from '../../hooks/useBlockButton';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { usePersonActions } from '../../hooks/usePersonActions';
 import { useSafety } from '../../hooks/useSafety';
 import RoundButton from '../RoundButton';
 import SwipeCard from './SwipeCard';
@@ -22,7 +22,7 @@ export default function MatchDeck({ cards, onVerdict }) {
   const { t } = useTranslation();
   const [size, onLayout] = useLayoutSize();
   const top = useRef(null);
-  const { block } = usePersonActions();
+  const block = useBlockButton(cards[0]);
   const { report } = useSafety();
   const verdictButton = (kind, icon, look) => (
     <RoundButton icon={icon} label={t(`match.${kind}`)} onPress={() => top.current?.fling(kind)} {...look} />
@@ -52,7 +52,7 @@ export default function MatchDeck({ cards, onVerdict }) {
         )}
       </View>
       <View style={styles.buttons}>
-        <RoundButton icon="ban-outline" kind="plain" label={t('safety.block')} onPress={() => block(cards[0])} />
+        <RoundButton kind="plain" {...block} />
         {/* They lie the way the swipes go, in Arabic too. */}
         <View dir="ltr" style={styles.verdicts}>
           {verdictButton('pass', 'close', { kind: 'white', size: 58 })}

@@ -8,6 +8,6 @@ export default function DeckGate({ deck, onRetry, empty }) {
   const { t } = useTranslation();
   const atVenue = useHere((here) => Boolean(here.venue));
   if (!atVenue) return <Away icon="location-outline" title={t('people.awayTitle')} message={t('people.away')} />;
-  if (!deck.cards) return <Loading refusal={deck.failure} onRetry={onRetry} />;
+  if (!deck.cards) return <Loading fills refusal={deck.failure} onRetry={onRetry} />;
   return <BackToHere icon="people-outline" title={t('people.emptyTitle')} message={t('people.empty')} {...empty} />;
 }

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useLargeText } from '../../hooks/useLargeText';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useLook } from '../../hooks/useLook';
 import { useFootSpace } from '../../hooks/useTabBarSpace';
+import LinearGradient from '../LinearGradient';
 import RoundButton from '../RoundButton';
 import PersonCard from './PersonCard';
 import SafetyButtons from './SafetyButtons';

@@ -5,6 +5,7 @@ import { RADIUS, SPACE } from '../../constants/look';
 import { themed } from '../../hooks/useLook';
 import { usePersonActions } from '../../hooks/usePersonActions';
 import { peopleDeck } from '../../stores/people';
+import { renewPhotoOf } from '../../stores/personPhoto';
 import { findById } from '../../utils/inboxChanges';
 import { showPhoto } from '../PhotoViewer';
 import Reported from '../Reported';
@@ -29,6 +30,7 @@ function PersonCard({ card, height }) {
     showPhoto({
       photo: card.photo,
       label: card.first_name,
+      onExpired: () => renewPhotoOf(card),
       renderActions: () => <PhotoLikes personId={card.id} onLike={like} />,
     });
   const actions = !card.reported && (

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../../constants/look';
@@ -7,13 +6,13 @@ import { themed, useLook } from '../../hooks/useLook';
 import { useStillPress } from '../../hooks/useStillPress';
 import AppText from '../AppText';
 import { colorOf, initialOf } from '../Avatar';
+import LinearGradient from '../LinearGradient';
 import Photo from '../Photo';
 import UserText from '../UserText';
 
 // Opacities, as the last two digits of a hex colour.
 const SHEEN = '4D';
 const CLEAR = '00';
-const CORNER = { x: 0, y: 0 };
 const LONGEST_LARGE_NAME = 14;
 
 function Tag({ label, dot }) {
@@ -42,7 +41,7 @@ export default function PersonCover({ card, onEnlarge, onExpired, actions, style
       ) : (
         <LinearGradient
           colors={[colors.white + SHEEN, colors.white + CLEAR]}
-          start={CORNER}
+          diagonal
           style={StyleSheet.absoluteFill}
         />
       )}

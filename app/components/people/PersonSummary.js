@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/look';
 import { useLargeText } from '../../hooks/useLargeText';
+import { renewPhotoOf } from '../../stores/personPhoto';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Card from '../Card';
@@ -12,17 +13,18 @@ import Tappable from '../Tappable';
 import UserText from '../UserText';
 
 /** A person's card in short, with `children` under it. As an `intro` it stands centred, above a conversation. */
-export default function PersonSummary({ person, intro, onExpired, children }) {
+export default function PersonSummary({ person, intro, children }) {
   const { t } = useTranslation();
   const stacked = useLargeText() || intro;
   const { photo, first_name, age_range, line } = person;
+  const onExpired = () => renewPhotoOf(person);
   const Frame = intro ? View : Card;
   const avatar = <Avatar person={person} size={intro ? 104 : 64} onExpired={onExpired} />;
   return (
     <Frame style={[styles.frame, intro && styles.centred]}>
       <View style={[styles.top, !stacked && styles.beside]}>
         {photo ? (
-          <Tappable label={t('common.enlargePhoto')} onPress={() => showPhoto({ photo, label: first_name })}>
+          <Tappable label={t('common.enlargePhoto')} onPress={() => showPhoto({ photo, label: first_name, onExpired })}>
             {avatar}
           </Tappable>
         ) : (

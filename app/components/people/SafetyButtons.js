@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/look';
-import { usePersonActions } from '../../hooks/usePersonActions';
+import { useBlockButton } from '../../hooks/useBlockButton';
 import { useSafety } from '../../hooks/useSafety';
 import Button from '../Button';
 import RoundButton from '../RoundButton';
@@ -12,18 +12,14 @@ const QuietIcon = (props) => <RoundButton kind="plain" size={56} {...props} />;
 /** Block and Report, after any `children`. The report is of the person, or of the `opener` if one is given. */
 export default function SafetyButtons({ person, opener, iconsOnly, onBlocked, style, children }) {
   const { t } = useTranslation();
-  const { block } = usePersonActions();
+  const block = useBlockButton(person, onBlocked);
   const { report } = useSafety();
   const { id, reported } = opener ?? person;
   const Action = iconsOnly ? QuietIcon : QuietButton;
   return (
     <View style={[styles.row, style]}>
       {children}
-      <Action
-        icon="ban-outline"
-        label={t('safety.block')}
-        onPress={async () => (await block(person)) && onBlocked?.()}
-      />
+      <Action {...block} />
       {!reported && (
         <Action icon="flag-outline" label={t('safety.report')} onPress={() => report(opener ? 'opener' : 'user', id)} />
       )}

@@ -7,10 +7,10 @@ import { uploadPhoto } from '../../services/photos';
 import { notify } from '../../stores/notice';
 import { updateProfile } from '../../stores/session';
 import { isolate, readText } from '../../utils/text';
+import LineField from '../account/LineField';
 import PhotoButton from '../account/PhotoButton';
 import AppText from '../AppText';
 import Button from '../Button';
-import Field from '../Field';
 import UserText from '../UserText';
 import Group from './Group';
 
@@ -43,16 +43,7 @@ export default function ProfileGroup({ user }) {
           </AppText>
         </View>
       </View>
-      <Field
-        multiline
-        grows
-        kind="line"
-        label={t('settings.line')}
-        placeholder={t('account.linePlaceholder')}
-        value={typed ?? saved}
-        onChangeText={setTyped}
-        error={save.refusal?.message}
-      />
+      <LineField value={typed ?? saved} onChangeText={setTyped} error={save.refusal?.message} />
       {line.text !== saved && (
         <Button compact label={t('common.save')} disabled={!canSave} busy={save.busy} onPress={save.run} />
       )}

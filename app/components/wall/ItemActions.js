@@ -39,7 +39,9 @@ export default function ItemActions({ type, item, onDelete, onBlocked, children 
           onPress={() => report(type, item.id)}
         />
       )}
-      {!item.mine && <TextButton icon="ban-outline" label={blockLabel} disabled={disabled} onPress={blocking.run} />}
+      {!item.mine && (
+        <TextButton icon="ban-outline" label={blockLabel} disabled={disabled || blocking.busy} onPress={blocking.run} />
+      )}
     </View>
   );
 }

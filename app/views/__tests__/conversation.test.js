@@ -78,3 +78,20 @@ test.each([
   await pass(SECOND);
   expect(requestsTo('POST /likes')).toMatchObject([{ body: { to_id: OMAR.id, kind: 'like' } }]);
 });
+
+test('a double tap on Block spares the next person in the deck', async () => {
+  let people = [OMAR, { ...OMAR, id: 'b2b2', first_name: 'Nour' }].map((person) => ({ ...person, posts: [] }));
+  await open(['People'], {
+    'GET /venues/v1/people': () => ({ people }),
+    'POST /blocks': () => {
+      people = people.slice(1);
+      return {};
+    },
+  });
+  await tap('Block');
+  await tap('Block');
+  expect(requestsTo('POST /blocks')).toHaveLength(1);
+  await pass(SECOND);
+  await tap('Block');
+  expect(requestsTo('POST /blocks').map(({ body }) => body.user_id)).toEqual([OMAR.id, 'b2b2']);
+});
