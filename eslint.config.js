@@ -11,7 +11,7 @@ const forbidImports = (files, regex, message) => ({
 
 const message = 'Phones run this file on Hermes, which cannot be relied on to have it.';
 const { globalThis: missingGlobals, ...missingMembers } = hermesLacks;
-const BROWSER_AND_NODE = ['localStorage', 'sessionStorage', 'location', 'navigator', 'window', 'Buffer'];
+const BROWSER_AND_NODE = ['document', 'localStorage', 'sessionStorage', 'location', 'navigator', 'window', 'Buffer'];
 
 const onlyWhatHermesHas = {
   files: ['app/**', 'rules/**'],
