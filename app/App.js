@@ -4,7 +4,7 @@ import { ReadexPro_700Bold } from '@expo-google-fonts/readex-pro/700Bold';
 import { FontDisplay, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,6 +13,7 @@ import { KeyboardProvider } from './components/keyboard';
 import { COLUMN_WIDTH, FONTS, LOOKS } from './constants/look';
 import { DirectionContext } from './hooks/useDirection';
 import { LookContext } from './hooks/useLook';
+import { useServerLink } from './hooks/useServerLink';
 import { directionOf } from './locales';
 import AppNavigator from './navigation/AppNavigator';
 import { usePreferences } from './stores/preferences';
@@ -41,7 +42,9 @@ export default function App() {
   const direction = directionOf(useTranslation().i18n.language);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const [restored, setRestored] = useState(false);
-  const ready = restored && (ON_WEB || fontsLoaded || Boolean(fontError));
+  useServerLink(restored);
+  // Deferred, so that the location fix and the first requests are under way while the first screen is being built.
+  const ready = useDeferredValue(restored && (ON_WEB || fontsLoaded || Boolean(fontError)));
 
   useEffect(() => {
     restoreApp().finally(() => setRestored(true));

@@ -58,8 +58,7 @@ if (Platform.OS === 'android') {
 
   test('Info.plist asks only for what is used, in both languages, and for nothing in the background', () => {
     const asked = ['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription', 'NSPhotoLibraryUsageDescription'];
-    // expo-dev-client adds the local network for finding Metro, and strips it from release builds.
-    expect(found(plist(), /<key>(NS(?!LocalNetwork)\w+UsageDescription)</g)).toEqual(asked);
+    expect(found(plist(), /<key>(NS\w+UsageDescription)</g)).toEqual(asked);
     expect(found(read('ios/Hena/Supporting/ar.lproj/InfoPlist.strings'), /(NS\w+UsageDescription)/g)).toEqual(asked);
     expect(plist()).not.toContain('UIBackgroundModes');
   });

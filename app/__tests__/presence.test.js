@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { FADE_AFTER, MINUTE } from '../../rules/limits';
-import { killApp, pass, returnToApp, startApp, VENUE } from '../testing/app';
+import { aPost, aWall, killApp, pass, returnToApp, startApp, VENUE } from '../testing/app';
 import { CAFE_FIX, location, phone } from '../testing/phone';
 import { answer, connectionLost, refusal, requestsTo } from '../testing/server';
 import { currentSocket } from '../testing/socket';
@@ -62,4 +62,16 @@ test('after the server closes the socket, the app connects, joins and fetches th
   await pass(1000);
   expect(socket.sent).toEqual([['wall:join', { venue_id: VENUE.id }]]);
   expect(requestsTo('GET /venues/v1/wall')).toHaveLength(fetched + 1);
+});
+
+test('an empty wall shows the first answer, though a later fetch has overtaken it', async () => {
+  const replies = [];
+  await startApp({ routes: { 'GET /venues/v1/wall': () => new Promise((resolve) => replies.push(resolve)) } });
+  expect(replies).toHaveLength(2);
+  replies[0](aWall([aPost({ text: 'Before joining' })]));
+  await pass(50);
+  expect(screen.getByText('Before joining')).toBeOnTheScreen();
+  replies[1](aWall([aPost({ text: 'After joining' })]));
+  await pass(50);
+  expect(screen.getByText('After joining')).toBeOnTheScreen();
 });

@@ -34,6 +34,7 @@ test('a reaction renders its post and no other part of the wall', async () => {
   const renders = await rendersDuring(() => act(async () => currentSocket().receive('reaction:update', reaction)));
   expect(renders.filter(({ name }) => name === 'PostCard')).toMatchObject([{ props: { post: { id: 'p2' } } }]);
   expect(renders.filter(({ name, within }) => name === 'AppText' && !within.includes('PostCard'))).toEqual([]);
+  expect(await rendersDuring(() => act(async () => currentSocket().receive('reaction:update', reaction)))).toEqual([]);
 });
 
 test('a message renders no bubble outside its own run', async () => {

@@ -17,16 +17,17 @@ function catchUp() {
 }
 
 /** Keeps the app in touch with the server: the account always; the socket, presence and wall while it is active. */
-export function useServerLink() {
+export function useServerLink(restored) {
   const token = useSession((session) => session.token);
   const userId = useSession((session) => (stageOf(session) === 'active' ? session.user.id : null));
 
   useEffect(() => {
+    if (!restored) return;
     catchUp();
     return stopAll([watchNetwork(), onBackOnline(catchUp), onForegroundChange((shown) => shown && catchUp())]);
-  }, []);
+  }, [restored]);
 
   useEffect(() => {
-    if (userId) return stopAll([connectRealtime(token), watchWall(userId), watchPosts(), watchPresence()]);
-  }, [token, userId]);
+    if (restored && userId) return stopAll([connectRealtime(token), watchWall(userId), watchPosts(), watchPresence()]);
+  }, [restored, token, userId]);
 }

@@ -6,7 +6,6 @@ import ConversationWatcher from '../components/inbox/ConversationWatcher';
 import Layers from '../components/Layers';
 import { useDirection } from '../hooks/useDirection';
 import { useLook } from '../hooks/useLook';
-import { useServerLink } from '../hooks/useServerLink';
 import { hideFromAppSwitcher } from '../services/appSwitcher';
 import { incomingLinks } from '../services/links';
 import { closeOverlays } from '../stores/overlays';
@@ -30,7 +29,6 @@ export default function AppNavigator() {
   const direction = useDirection();
   const stage = useSession(stageOf);
   const token = useSession((session) => session.token);
-  useServerLink();
 
   const linking = useMemo(() => stage !== 'unknown' && { ...incomingLinks, config: linkConfigFor(stage) }, [stage]);
   const theme = useMemo(

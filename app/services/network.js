@@ -13,7 +13,7 @@ const online = ({ connected, reachable }) => connected && reachable;
 
 /** False without a connection, and also on one that does not reach the server, like a café's sign-in page. */
 export const useOnline = () => useNetwork(online);
-export const isOnline = () => online(useNetwork.getState());
+const isOnline = () => online(useNetwork.getState());
 
 export const onBackOnline = (handler) =>
   useNetwork.subscribe((now, before) => online(now) && !online(before) && handler());

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/shallow';
 import { api, ignoreRefusal } from '../services/api';
 import { onServerEvent } from '../services/realtime';
 import { withItem, withReaction } from '../utils/posts';
@@ -24,10 +25,14 @@ function changeThread(postId, change) {
   if (thread?.post) useThreads.setState({ [postId]: { ...thread, ...change(thread) } });
 }
 
-/** Sets these fields of a post wherever it is shown. */
+/** Sets these fields of a post wherever it is shown. One's own reaction is heard three times, and drawn once. */
 function patchPost(postId, fields) {
-  changePosts((posts) => posts.map((post) => (post.id === postId ? { ...post, ...fields } : post)));
-  changeThread(postId, ({ post }) => ({ post: { ...post, ...fields } }));
+  const isStale = (post) => post?.id === postId && Object.keys(fields).some((key) => !shallow(post[key], fields[key]));
+  changePosts((posts) =>
+    posts.some(isStale) ? posts.map((post) => (isStale(post) ? { ...post, ...fields } : post)) : posts,
+  );
+  if (isStale(useThreads.getState()[postId]?.post))
+    changeThread(postId, ({ post }) => ({ post: { ...post, ...fields } }));
 }
 
 function countComments(postId, change) {

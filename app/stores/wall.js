@@ -95,12 +95,15 @@ export function refreshFacesSoon() {
 
 let joinRefused = false;
 
-/** Joins before fetching, so that nothing falls between the two. */
+/** Fetches after joining, so that nothing falls between the two. An empty wall does not wait for that. */
 async function openWall() {
   const id = venueId();
   if (!id) return;
-  joinRefused = (await askServer('wall:join', { venue_id: id }))?.ok === false;
-  await refreshWall();
+  const early = !useWall.getState().prompt && !heardMeanwhile && refreshWall();
+  const answer = await askServer('wall:join', { venue_id: id });
+  joinRefused = answer?.ok === false;
+  // Without a socket there was no joining, and its 'connect' comes back here.
+  if (answer || !early) await refreshWall();
 }
 
 /** Brings back the last wall, if its check is recent enough that the user cannot have faded. */
