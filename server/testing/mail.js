@@ -7,7 +7,9 @@ export async function startMailServer(options = {}) {
   const letters = [];
 
   async function onData(stream, { envelope, secure, user }, done) {
-    const raw = (await text(stream)).replaceAll('=\r\n', '').replaceAll('=3D', '=');
+    const sent = await text(stream);
+    // A short link goes unencoded, and its token may itself begin with 3D.
+    const raw = sent.includes('quoted-printable') ? sent.replaceAll('=\r\n', '').replaceAll('=3D', '=') : sent;
     letters.push({ to: envelope.rcptTo[0].address, raw, secure, user });
     done();
   }
