@@ -16,6 +16,7 @@ for (const [language, towardStart, label] of [
     await startChat(salma, omar);
     const { page } = salma;
     await swipe(page, row(page, ANSWER), towardStart * 150);
+    await expect.poll(async () => Math.round((await row(page, ANSWER).boundingBox()).x)).toBe(16 + towardStart * 104);
     await button(page, label).tap();
     await expect(page.getByText(ANSWER)).toHaveCount(0);
     await expect(page).toHaveURL('/app/inbox');

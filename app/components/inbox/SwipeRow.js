@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { RADIUS, SPACE } from '../../constants/look';
 import { useDirection } from '../../hooks/useDirection';
@@ -10,6 +10,8 @@ import Icon from '../Icon';
 import Tappable from '../Tappable';
 
 const ACTION_WIDTH = 96;
+// The swipeable reads this once, as it loads with this file, and a browser changes language without a restart.
+const SWIPEABLE_DIRECTION = I18nManager.isRTL ? 'rtl' : 'ltr';
 
 /**
  * Slides toward the start of the line to uncover `actions`. The swipeable only makes room for them: inside it, its
@@ -47,8 +49,7 @@ export default function SwipeRow({ actions, children }) {
           ))}
         </View>
       )}
-      {/* In a browser the swipeable measures itself wrongly under dir="rtl". */}
-      <View dir="ltr">
+      <View dir={SWIPEABLE_DIRECTION}>
         <ReanimatedSwipeable
           ref={row}
           {...{ [direction === 'rtl' ? 'renderLeftActions' : 'renderRightActions']: renderRoom }}
