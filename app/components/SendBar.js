@@ -97,6 +97,7 @@ const useThemed = themed(({ colors }) => ({
     flex: 1,
     minHeight: SEND_BAR_HEIGHT,
     maxHeight: 122,
+    paddingHorizontal: SPACE.md,
     paddingVertical: 10.5,
     borderRadius: SEND_BAR_HEIGHT / 2,
     borderColor: colors.hairline,

@@ -21,7 +21,7 @@ export default function Sheet({ title, message, onClose, children }) {
         <Dialog label={title} onClose={onClose} style={styles.dialog}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom }]}>
             <View style={styles.top}>
-              <AppText variant="bar" role="heading" style={styles.title}>
+              <AppText variant="heading" role="heading" style={styles.title}>
                 {title}
               </AppText>
               <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -40,6 +40,7 @@ const useThemed = themed(({ colors }) => ({
   outside: { flex: 1, minHeight: 72 },
   sheet: {
     flexShrink: 1,
+    overflow: 'hidden',
     borderTopLeftRadius: RADIUS.xl,
     borderTopRightRadius: RADIUS.xl,
     backgroundColor: colors.card,

@@ -13,17 +13,19 @@ import UserText from '../components/UserText';
 import { SPACE } from '../constants/look';
 import { useAction } from '../hooks/useAction';
 import { useFetched } from '../hooks/useFetched';
+import { useLargeText } from '../hooks/useLargeText';
 import { notifyRefusal } from '../stores/notice';
 import { fetchBlocks, onSafetyChange, unblock } from '../stores/safety';
 
 function BlockRow({ block, onExpired }) {
   const { t } = useTranslation();
   const { run, busy } = useAction(() => unblock(block.id), notifyRefusal);
+  const large = useLargeText();
   const name = block.person?.first_name ?? t(block.anonymous ? 'settings.blocked.anonymous' : 'settings.blocked.gone');
   return (
     <Card testID="block" style={styles.row}>
       <Avatar person={block.person} size={44} onExpired={onExpired} />
-      <View style={styles.words}>
+      <View style={[styles.words, large && styles.largeWords]}>
         <UserText atStart variant="strong">
           {name}
         </UserText>
@@ -71,4 +73,5 @@ const styles = StyleSheet.create({
   list: { gap: SPACE.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
   words: { flexGrow: 1, flexBasis: 90, alignItems: 'flex-start' },
+  largeWords: { flexBasis: 200 },
 });

@@ -36,6 +36,13 @@ function findLayoutFaults() {
       faults.add(`too small: ${control.ariaLabel}`);
     }
   }
+  const ruler = document.createElement('canvas').getContext('2d');
+  for (const box of document.querySelectorAll('textarea:placeholder-shown')) {
+    const { font, paddingLeft } = getComputedStyle(box);
+    ruler.font = font;
+    const tooWide = (word) => ruler.measureText(word).width > box.clientWidth - 2 * parseFloat(paddingLeft);
+    if (shown(box) && box.placeholder.split(' ').some(tooWide)) faults.add(`split in two: ${box.placeholder}`);
+  }
   return [...faults];
 }
 

@@ -33,6 +33,8 @@ export default function PersonCover({ card, onEnlarge, onExpired, actions, style
   const styles = useThemed();
   const { colors } = useLook();
   const large = useLargeText();
+  // A Match card cannot scroll, and everyone in that deck is here now.
+  const cramped = large && !actions;
   const press = useStillPress(onEnlarge);
   return (
     <View style={[styles.cover, style, { backgroundColor: colorOf(card, colors) }]}>
@@ -58,7 +60,7 @@ export default function PersonCover({ card, onEnlarge, onExpired, actions, style
       )}
       <LinearGradient colors={[colors.scrim, colors.ink]} style={[styles.foot, actions && styles.besideActions]}>
         <View style={styles.wrap}>
-          {card.here_now && <Tag dot label={t('common.hereNow')} />}
+          {card.here_now && !cramped && <Tag dot label={t('common.hereNow')} />}
           {card.follows_you && <Tag label={t('people.followsYou')} />}
           {card.sample && <Tag label={t('common.sample')} />}
         </View>
