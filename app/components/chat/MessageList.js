@@ -92,7 +92,7 @@ function Bubbles({ chat, thread }) {
         renderItem={renderItem}
         recycleItems
         estimatedItemSize={60}
-        drawDistance={600}
+        drawDistance={800}
         alignItemsAtEnd
         initialScrollAtEnd
         maintainScrollAtEnd

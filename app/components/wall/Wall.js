@@ -65,7 +65,7 @@ function Posts() {
       renderItem={renderPost}
       estimatedItemSize={150}
       estimatedHeaderSize={TOP_HEIGHT}
-      drawDistance={600}
+      drawDistance={1000}
       recycleItems
       maintainVisibleContentPosition={reading}
       onScroll={({ nativeEvent }) => setReading(nativeEvent.contentOffset.y > READING_OFFSET)}
