@@ -105,3 +105,48 @@ for (const [language, colorScheme] of [
     }
   });
 }
+
+test('the offline banner moves nothing, and with large text covers nothing', async ({ visitor }) => {
+  const { page } = await visitor({ name: 'Salma', viewport });
+  const [banner, pill] = [page.getByText(sentence('en', 'wall.offline')), page.getByText("You're here")];
+  async function goOffline() {
+    await page.context().setOffline(false);
+    await page.goto('/');
+    await expect(button(page, 'Answer')).toBeVisible();
+    const before = await pill.boundingBox();
+    await page.context().setOffline(true);
+    await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+    return { before, over: await banner.boundingBox(), after: await pill.boundingBox() };
+  }
+
+  const usual = await goOffline();
+  expect(usual.after.y).toBe(usual.before.y);
+  await enlargeText(page);
+  const large = await goOffline();
+  expect(large.over.y + large.over.height).toBeLessThan(large.after.y);
+});
+
+test('a sheet slides in, unless the user has asked for less motion', async ({ visitor }) => {
+  const { page } = await visitor({ name: 'Salma' });
+  async function firstOffsetOfSheet(reducedMotion) {
+    await page.emulateMedia({ reducedMotion });
+    await page.goto('/');
+    await page.evaluate(() => {
+      new MutationObserver(() => {
+        const sheet = document.querySelector('[role=dialog]')?.parentElement;
+        if (sheet) window.firstOffset ??= new DOMMatrix(sheet.style.transform).f;
+      }).observe(document.body, { childList: true, subtree: true });
+    });
+    await button(page, sentence('en', 'demo.button')).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    return page.evaluate(() => window.firstOffset);
+  }
+  expect(await firstOffsetOfSheet('no-preference')).toBeGreaterThan(0);
+  expect(await firstOffsetOfSheet('reduce')).toBe(0);
+});
+
+test('a mangled link says that there is nothing there', async ({ visitor }) => {
+  const { page } = await visitor({ name: 'Salma' });
+  await page.goto('/app/write/x');
+  await expect(page.getByText('That is not here any more.')).toBeVisible();
+});

@@ -56,7 +56,11 @@ async function request(method, url, { headers, ...options } = {}) {
   // A late answer must not land in the stores of whoever signed in next.
   if (token && token !== bearer) throw new Refusal({ error: 'signed_out', message: explain('signed_out') }, 401);
   if (response.status < 300) return response.data;
-  const refusal = new Refusal(response.data, response.status);
+  // Only a mangled link puts a malformed id in a path, and to the user that is a thing that is not there.
+  const refusal =
+    response.data.field === 'id'
+      ? new Refusal({ error: 'not_found', message: explain('not_found') }, 404)
+      : new Refusal(response.data, response.status);
   refused.announce(refusal);
   throw refusal;
 }

@@ -19,6 +19,7 @@ import PostCard from './PostCard';
 import WallTop from './WallTop';
 
 const POST_BUTTON_SPACE = 64;
+const OPEN_SKY = 72;
 const TOP_HEIGHT = 400;
 // Above this, a new post simply appears under the prompt. Below it, the list holds the reader's place.
 const READING_OFFSET = 240;
@@ -97,7 +98,7 @@ export default function Wall() {
     <View style={styles.wall}>
       <View style={[styles.statusBar, { height: top }]} />
       {!online && (
-        <View role="alert" style={[styles.overSky, { top }]}>
+        <View role="alert" style={styles.overSky}>
           <Note icon="cloud-offline-outline" style={styles.offline}>
             {t('wall.offline')}
           </Note>
@@ -116,8 +117,8 @@ export default function Wall() {
 const useThemed = themed(({ colors, floating }) => ({
   wall: { flex: 1 },
   statusBar: { backgroundColor: colors.sky[0] },
-  // Out of the flow, so that a flaky connection does not make the wall jump.
-  overSky: { position: 'absolute', start: 0, end: 0, zIndex: 1 },
+  // It lies over the sky, so that a flaky connection does not make the wall jump. Only large text pushes the wall down.
+  overSky: { minHeight: OPEN_SKY, marginBottom: -OPEN_SKY, zIndex: 1, pointerEvents: 'box-none' },
   offline: { paddingHorizontal: SPACE.lg, borderRadius: 0 },
   // iOS has no grayscale filter, so the fading carries it there.
   greyed: Platform.OS === 'ios' ? { opacity: 0.75 } : { filter: 'grayscale(1)' },
