@@ -47,7 +47,7 @@ export default function BlockedListView() {
   return (
     <>
       <Header leave="back" title={t('settings.blocked.title')} />
-      <FormScroll contentStyle={styles.list}>
+      <FormScroll tabIndex={0} contentStyle={styles.list}>
         {!blocks && <Loading refusal={refusal} onRetry={reload} />}
         {blocks?.length === 0 && (
           <EmptyState
