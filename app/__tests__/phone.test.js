@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { I18nManager, StyleSheet } from 'react-native';
@@ -29,6 +30,14 @@ jest.mock('expo-image-picker', () => ({
 
 const INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
 
+function leavePickedCopy() {
+  new Directory(Paths.cache, 'ImagePicker').create({ intermediates: true });
+  const copy = new File(Paths.cache, 'ImagePicker', 'original.jpg');
+  copy.create();
+  expect(copy.exists).toBe(true);
+  return copy;
+}
+
 test('a tall HEIC is shrunk to a JPEG and uploaded once, and a retry repeats the same post', async () => {
   const saveAsync = jest.fn(async () => ({ uri: 'file:///small.jpg' }));
   const context = { resize: jest.fn(), release() {}, renderAsync: async () => ({ saveAsync, release() {} }) };
@@ -39,7 +48,9 @@ test('a tall HEIC is shrunk to a JPEG and uploaded once, and a retry repeats the
   const append = jest.spyOn(FormData.prototype, 'append');
   await startApp({ routes: { 'POST /photos': { photo: { id: 'f1' } }, 'POST /posts': connectionLost } });
   await tap('Post');
+  const copy = leavePickedCopy();
   await tap('Choose a photo');
+  expect(copy.exists).toBe(false);
   await tap('Pin it');
   answer({ 'POST /posts': { post: aPost() } });
   await tap('Pin it');
@@ -62,8 +73,10 @@ test.each([
   ['a photo that cannot be decoded is refused', { assets: [{ uri: 'file:///broken.jpg' }] }, 'photo_unreadable'],
 ])('%s', async (title, picked, code) => {
   ImageManipulator.manipulate.mockReturnValue({ renderAsync: () => Promise.reject(new Error('Could not load')) });
+  const copy = leavePickedCopy();
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(picked);
   expect(await pickPhoto('library').catch((refusal) => refusal.code)).toBe(code);
+  expect(copy.exists).toBe(false);
 });
 
 test('a refused camera says where to allow it', async () => {

@@ -4,6 +4,7 @@ import { MINUTE, PHOTO_MAX_BYTES, PHOTO_MAX_SIDE } from '../../rules/limits';
 import { t } from '../locales';
 import { explain } from '../utils/text';
 import { api, Refusal } from './api';
+import { deletePickedCopies } from './pickedCopies';
 import { uploadPart } from './uploadPart';
 
 const UPLOAD_TIMEOUT = 2 * MINUTE;
@@ -40,6 +41,8 @@ export async function pickPhoto(source) {
     return await shrink(assets[0]);
   } catch (error) {
     throw error instanceof Refusal ? error : refuse('photo_unreadable');
+  } finally {
+    deletePickedCopies();
   }
 }
 

@@ -1,0 +1,2 @@
+/** A browser hands over the photo without making a copy. */
+export function deletePickedCopies() {}
