@@ -40,16 +40,21 @@ class Database extends Handle {
    * Inside, use only `tx`, and do no other I/O: on SQLite everything else waits for it.
    */
   transaction(keys, work) {
-    return this.query.transaction().execute(async (query) => {
+    return this.#engine.inTransaction(async (query) => {
       const tx = new Handle(this.kind, query);
       await this.#engine.lock(tx, keys);
       return work(tx);
     });
   }
 
+  /** Like `one`, for a frequent write that is whole in one statement: on SQLite it shares its commit with others. */
+  write(statement, values) {
+    return this.#engine.alone((query) => new Handle(this.kind, query).one(statement, values));
+  }
+
   /** Like `run`, without waiting for the disk: for writes that are repeated soon anyway. */
-  async runRelaxed(statement, values) {
-    return Number((await this.#engine.executeRelaxed(statement(this, values))).numAffectedRows);
+  runRelaxed(statement, values) {
+    return this.#engine.relaxed((query) => new Handle(this.kind, query).run(statement, values));
   }
 }
 

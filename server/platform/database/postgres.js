@@ -46,7 +46,9 @@ export function openPostgres(url, log) {
     limitQueries: (queryTimeout) => Object.assign(limits, { queryTimeout }),
     // Always in one order, so that two transactions cannot wait for each other.
     lock: (tx, keys) => tx.run(takeLocks, { keys: keys.toSorted() }),
-    executeRelaxed: (compiled) => relaxed.executeQuery(compiled),
+    inTransaction: (work) => query.transaction().execute(work),
+    alone: (work) => work(query),
+    relaxed: (work) => work(relaxed),
     // Autovacuum reclaims deleted rows in its own time, and no command clears them from the write-ahead log.
     scrub: () => {},
     close: () => Promise.all([query.destroy(), relaxed.destroy()]),

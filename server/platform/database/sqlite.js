@@ -1,13 +1,7 @@
 import Database from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+import { Kysely, SqliteDialect } from 'kysely';
+import { groupCommit } from './groupCommit.js';
 import { statementName } from './statement.js';
-
-// A plain BEGIN fails at once, instead of waiting, when an operator's command is writing from another process.
-class ImmediateDriver extends SqliteDriver {
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
 
 function keepingStatements(file) {
   const kept = new Map();
@@ -27,24 +21,17 @@ export function openSqlite(path) {
     pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on;
     pragma secure_delete = on; pragma cache_size = -65536;
   `);
-  const config = { database: keepingStatements(file) };
-  const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new ImmediateDriver(config) });
-  const query = new Kysely({ dialect });
+  const query = new Kysely({ dialect: new SqliteDialect({ database: keepingStatements(file) }) });
+  const synced = groupCommit(file, query, { synchronous: 'full' });
 
   return {
     kind: 'sqlite',
     query,
-    // Kysely runs one transaction at a time on the single connection, which is every lock at once.
+    // One transaction runs at a time on the single connection, which is every lock at once.
     lock: () => {},
-    executeRelaxed: (compiled) =>
-      query.connection().execute(async (connection) => {
-        file.exec('pragma synchronous = normal');
-        try {
-          return await connection.executeQuery(compiled);
-        } finally {
-          file.exec('pragma synchronous = full');
-        }
-      }),
+    inTransaction: synced,
+    alone: synced,
+    relaxed: groupCommit(file, query, { synchronous: 'normal' }),
     // Deleted rows linger in the file's pages and log until both are written anew.
     scrub: () => query.connection().execute(async () => void file.exec('vacuum; pragma wal_checkpoint(truncate)')),
     close: () => query.destroy(),

@@ -15,13 +15,13 @@ export const statementName = (sql) => names.get(sql);
 
 /**
  * A query that is compiled once per kind of database, because building one costs more than running it.
- * `build` gets Kysely and `$`, whose properties stand for the values given at each run.
+ * `build` gets Kysely, then `$`, whose properties stand for the values given at each run, and then that kind.
  */
 export function statement(build) {
   const compiled = {};
   return (db, values) => {
     if (!compiled[db.kind]) {
-      compiled[db.kind] = build(db.query, SLOTS).compile();
+      compiled[db.kind] = build(db.query, SLOTS, db.kind).compile();
       names.set(compiled[db.kind].sql, `s${(count += 1)}`);
     }
     const { sql, query, queryId, parameters } = compiled[db.kind];
