@@ -19,19 +19,27 @@ const findRepeat = statement((q, $) =>
     .where('sender_id', '=', $.sender_id)
     .where('client_id', '=', $.client_id),
 );
-const findStanding = statement((q, $) =>
+const openChat = (q, $) =>
+  q.selectFrom('chats').where('id', '=', $.chat_id).where('state', '=', 'active').where('ends_at', '>', $.sent_at);
+const silenced = ($) =>
+  sql`(select hidden from chat_members where chat_id = ${$.chat_id} and user_id = ${$.other_id})`.as('silenced');
+const findStanding = statement((q, $) => openChat(q, $).select([LAST_SEQ.as('last_seq'), silenced($)]));
+const append = statement((q, $, kind) =>
   q
-    .selectFrom('chats')
-    .select([
-      LAST_SEQ.as('last_seq'),
-      sql`(select hidden from chat_members where chat_id = chats.id and user_id <> ${$.sender_id})`.as('silenced'),
-      sql`exists (select 1 from messages where chat_id = chats.id and sender_id = ${$.sender_id} and client_id = ${$.client_id})`.as(
-        'repeated',
-      ),
-    ])
-    .where('id', '=', $.chat_id)
-    .where('state', '=', 'active')
-    .where('ends_at', '>', $.sent_at),
+    .insertInto('messages')
+    .columns(['chat_id', ...COLUMNS])
+    .expression(
+      openChat(q, $)
+        .select(
+          ['chat_id', ...COLUMNS].map((name) =>
+            (name === 'seq' ? sql`${LAST_SEQ} + 1` : sql.val($[name])).as(`new_${name}`),
+          ),
+        )
+        // The chat's row lock puts a block wholly before or after this message.
+        .$if(kind === 'postgres', (select) => select.forShare()),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(['seq', silenced($)]),
 );
 const bringBack = statement((q, $) =>
   q
@@ -56,6 +64,31 @@ export const insertMessage = (tx, message) => tx.run(insert, { id: randomUUID(),
 /** The message that this sender already wrote under this client id, if any. */
 export const findRepeatedMessage = (db, message) => db.one(findRepeat, message);
 
+/** Stores a message as its chat's next, unless it is a repeat. `isNews` says whether the other side should hear of it. */
+async function store({ db, clock }, chat, message) {
+  async function appendAndBringBack(tx) {
+    const added = await tx.one(append, message);
+    if (added) await tx.run(bringBack, { chatId: chat.id, userId: message.sender_id, seq: added.seq - 1 });
+    return added;
+  }
+
+  // Only another message that took the same place in the chat leads to another round.
+  for (;;) {
+    message.sent_at = clock.now();
+    const added = await (chat.hidden
+      ? db.transaction([message.sender_id], appendAndBringBack)
+      : db.write(append, message));
+    if (added) return { stored: Object.assign(message, { seq: added.seq }), isNews: !added.silenced };
+
+    const repeat = await findRepeatedMessage(db, message);
+    const standing = await db.one(findStanding, message);
+    if (!standing) throw new Refusal('chat_gone');
+    // The first try may have died before it told anyone, and only a later message would show the gap.
+    if (repeat)
+      return { stored: repeat, isNews: !standing.silenced && repeat.seq === standing.last_seq && !repeat.covered };
+  }
+}
+
 export async function sendMessage(hena, viewer, chatId, body) {
   const text = requireText('message', body.text);
   const { chat, key } = await requireChat(hena, viewer.id, chatId);
@@ -63,26 +96,12 @@ export async function sendMessage(hena, viewer, chatId, body) {
     id: randomUUID(),
     chat_id: chatId,
     sender_id: viewer.id,
+    other_id: chat.other_id,
     client_id: body.client_id ?? null,
+    text,
     sealed: seal(key, text),
   };
-
-  // The lock on both people gives the messages one order, and puts a block wholly before or after this one.
-  const { stored, isNews } = await hena.db.transaction([viewer.id, chat.other_id], async (tx) => {
-    message.sent_at = hena.clock.now();
-    const standing = await tx.one(findStanding, message);
-    if (!standing) throw new Refusal('chat_gone');
-    if (standing.repeated) {
-      // The first try may have died before it told anyone, and only a later message would show the gap.
-      const repeat = await findRepeatedMessage(tx, { ...message, other_id: chat.other_id });
-      return { stored: repeat, isNews: !standing.silenced && repeat.seq === standing.last_seq && !repeat.covered };
-    }
-
-    message.seq = standing.last_seq + 1;
-    await tx.run(insert, message);
-    if (chat.hidden) await tx.run(bringBack, { chatId, userId: viewer.id, seq: standing.last_seq });
-    return { stored: Object.assign(message, { text }), isNews: !standing.silenced };
-  });
+  const { stored, isNews } = await store(hena, chat, message);
 
   const mine = presentMessage(stored, key, viewer.id);
   if (stored === message) {
