@@ -2,6 +2,11 @@
 
 const COMMA = Buffer.from(',');
 
+function areAlike(a, b) {
+  for (const name in a) if (a[name] !== b[name]) return false;
+  return true;
+}
+
 /**
  * Returns `encode(hena, row, personal)`: the JSON of `present(hena, { ...row, ...personal })`, remembered for as long
  * as the row lives. `personal` holds, as plain values, everything that depends on the viewer.
@@ -9,13 +14,12 @@ const COMMA = Buffer.from(',');
 export function encoderFor(present) {
   const byRow = new WeakMap();
   return (hena, row, personal) => {
-    if (!byRow.has(row)) byRow.set(row, new Map());
-    const variants = byRow.get(row);
-    const key = Object.values(personal).join();
+    const variants = byRow.get(row) ?? [];
+    for (const variant of variants) if (areAlike(variant.personal, personal)) return variant.json;
     // Node 20 spreads objects several times more slowly than it assigns them.
-    if (!variants.has(key))
-      variants.set(key, Buffer.from(JSON.stringify(present(hena, Object.assign({}, row, personal)))));
-    return variants.get(key);
+    const json = Buffer.from(JSON.stringify(present(hena, Object.assign({}, row, personal))));
+    byRow.set(row, [...variants, { personal, json }]);
+    return json;
   };
 }
 
