@@ -20,6 +20,8 @@ sharp.concurrency(1);
 const twoAtATime = pLimit(2);
 const oneLargeAtATime = pLimit(1);
 
+export const untilEncoderIsFree = () => twoAtATime(() => {});
+
 const fit = (side) => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
 const unreadable = () => Promise.reject(new Refusal('photo_unreadable'));
 
