@@ -27,25 +27,20 @@ const findCrowd = statement((q, $) =>
     .orderBy('shuffle'),
 );
 
-const isNamedPostOfTheirs = (post) => sql`${sql.ref(`${post}.author_id`)} = presences.user_id
-  and ${sql.ref(`${post}.venue_id`)} = presences.venue_id
-  and ${sql.ref(`${post}.anonymous`)} = 0 and ${sql.ref(`${post}.state`)} = 'shown'`;
-
-// A cross join keeps SQLite to this order: each person, then their newest few, however busy the wall is.
-const findNewestPosts = statement((q, $) =>
-  q
+// Each database's own way to take each person and then their newest few, without reading the rest of the wall.
+const findNewestPosts = statement((q, $, kind) => {
+  const newest = sql`select id from posts theirs
+    where theirs.author_id = presences.user_id and theirs.venue_id = presences.venue_id
+      and theirs.anonymous = 0 and theirs.state = 'shown' and theirs.created_at > ${unplanned($.since)}
+    order by theirs.created_at desc limit ${sql.lit(POSTS_PER_CARD)}`;
+  return q
     .selectFrom('presences')
     .crossJoin('posts')
     .select(['posts.id', 'author_id', 'text', 'photo', 'created_at'])
     .where('presences.venue_id', '=', $.venueId)
-    .where(isNamedPostOfTheirs('posts'))
-    .where(
-      sql`posts.created_at > coalesce((select newer.created_at from posts newer where ${isNamedPostOfTheirs('newer')}
-        and newer.created_at > ${unplanned($.since)}
-        order by newer.created_at desc limit 1 offset ${sql.lit(POSTS_PER_CARD)}), ${unplanned($.since)})`,
-    )
-    .orderBy('created_at', 'desc'),
-);
+    .where(kind === 'postgres' ? sql`posts.id = any (array(${newest}))` : sql`posts.id in (${newest})`)
+    .orderBy('created_at', 'desc');
+});
 
 const earliest = (times) => times.reduce((least, time) => Math.min(least, time), Infinity);
 
