@@ -33,6 +33,7 @@ test('a reaction renders its post and no other part of the wall', async () => {
   const reaction = { post_id: 'p2', reactions: { '👍': 1 } };
   const renders = await rendersDuring(() => act(async () => currentSocket().receive('reaction:update', reaction)));
   expect(renders.filter(({ name }) => name === 'PostCard')).toMatchObject([{ props: { post: { id: 'p2' } } }]);
+  expect(renders.filter(({ name }) => name === 'Byline')).toEqual([]);
   expect(renders.filter(({ name, within }) => name === 'AppText' && !within.includes('PostCard'))).toEqual([]);
   expect(await rendersDuring(() => act(async () => currentSocket().receive('reaction:update', reaction)))).toEqual([]);
 });

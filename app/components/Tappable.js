@@ -7,13 +7,15 @@ export default function Tappable({ label, disabled, style, ...props }) {
       role="button"
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.button, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // A browser would search the page for a place to put its caret at every tap.
+  button: { userSelect: 'none' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/look';
@@ -20,7 +21,7 @@ function PromptTag({ promptId }) {
   return <Pill kind={current ? 'accent' : 'neutral'} label={t(current ? 'wall.promptTag' : 'wall.earlierPromptTag')} />;
 }
 
-export default function PostBody({ post, thumb }) {
+function PostBody({ post, thumb }) {
   const { t } = useTranslation();
   const { photo } = post;
   const renew = () => loadThread(post.id).then(() => useThreads.getState()[post.id]?.post?.photo);
@@ -39,6 +40,15 @@ export default function PostBody({ post, thumb }) {
     </View>
   );
 }
+
+const DRAWN_ELSEWHERE = new Set(['reactions', 'my_reaction', 'comment_count']);
+
+export default memo(
+  PostBody,
+  (before, { post, thumb }) =>
+    thumb === before.thumb &&
+    Object.keys(post).every((key) => DRAWN_ELSEWHERE.has(key) || post[key] === before.post[key]),
+);
 
 const styles = StyleSheet.create({
   body: { gap: SPACE.sm },

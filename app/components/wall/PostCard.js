@@ -54,7 +54,7 @@ function PostCard({ post }) {
 export default memo(PostCard);
 
 const styles = StyleSheet.create({
-  place: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  place: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md, userSelect: 'none' },
   pressed: { opacity: 0.8 },
   card: { paddingTop: 14, paddingBottom: SPACE.xs },
   foot: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },

@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,9 +49,8 @@ function WallFoot({ busy, refusal, onRetry }) {
 // The same element each time, so that a change to the posts does not draw it again.
 const TOP = <WallTop />;
 
-function Posts() {
+const Posts = memo(function Posts({ posts }) {
   const styles = useThemed();
-  const posts = useWall((wall) => wall.posts);
   const older = useAction(loadOlderPosts);
   const [reading, setReading] = useState(false);
   const list = useRef(null);
@@ -78,6 +77,13 @@ function Posts() {
       style={styles.wall}
     />
   );
+});
+
+/** Under another screen the wall follows a frame later, so that a tap on that screen is answered first. */
+function LivePosts() {
+  const posts = useWall((wall) => wall.posts);
+  const unhurried = useDeferredValue(posts);
+  return <Posts posts={useNavigation().isFocused() ? posts : unhurried} />;
 }
 
 export default function Wall() {
@@ -105,7 +111,7 @@ export default function Wall() {
         </View>
       )}
       <View testID="wall" style={[styles.wall, !online && styles.greyed]}>
-        <Posts />
+        <LivePosts />
       </View>
       <View style={[styles.post, { bottom: tabBarSpace }]}>
         <Button icon="create-outline" label={t('wall.post')} disabled={!online} onPress={compose} />
