@@ -1,5 +1,10 @@
 const MOST_IN_A_GROUP = 64;
 
+async function perform({ work, resolve }, connection) {
+  const result = await work(connection);
+  return () => resolve(result);
+}
+
 /**
  * Returns `commit(work)`, which runs `work(query)` as a transaction on SQLite's one connection. Those asked for in one
  * turn of the event loop share a commit, because writing and syncing it costs more than all the rest. Each has its own
@@ -17,17 +22,16 @@ export function groupCommit(file, query, { synchronous }) {
     'rollback to work',
   ].map((sql) => file.prepare(sql));
 
-  async function attempt({ work, resolve, reject }, connection) {
+  async function attempt(entry, connection) {
     mark.run();
     let answer;
     try {
-      const result = await work(connection);
-      answer = () => resolve(result);
+      answer = await perform(entry, connection);
     } catch (error) {
       // Some errors, such as a full disk, undo the whole group.
       if (!file.inTransaction) throw error;
       undo.run();
-      answer = () => reject(error);
+      answer = () => entry.reject(error);
     }
     release.run();
     return answer;
@@ -38,7 +42,9 @@ export function groupCommit(file, query, { synchronous }) {
     try {
       begin.run();
       const answers = [];
-      for (const entry of group) answers.push(await attempt(entry, connection));
+      // One alone may be a whole restore, whose savepoint would keep a copy of every page that it changes.
+      const run = group.length > 1 ? attempt : perform;
+      for (const entry of group) answers.push(await run(entry, connection));
       end.run();
       return answers;
     } finally {
