@@ -11,11 +11,18 @@ const namedPosts = (row) => `${people(row)} where ${row}.anonymous = 0`;
 const thread = (row) => `select venue_id, 'posts' from posts where id = ${row}.post_id`;
 const changed = (...columns) => columns.map((name) => `old.${name} is distinct from new.${name}`).join(' or ');
 
-const WALLS_WITH_NAME = `select venue_id from presences where user_id = new.id
-  union select venue_id from posts where author_id = new.id and anonymous = 0
-  union select venue_id from comments where author_id = new.id and anonymous = 0 and venue_id is not null`;
+/** Steps through an index from one venue to the next, so that the cost is the same however much the user has written. */
+function wallsNamedIn(table) {
+  const next = (after) =>
+    `(select min(venue_id) from ${table} where author_id = new.id and anonymous = 0 and venue_id > ${after})`;
+  return `select wall from (
+    with recursive walls (wall) as (select ${next("''")} union all select ${next('wall')} from walls where wall is not null)
+    select wall from walls where wall is not null) as named`;
+}
 
-// Finds those walls from two indexes alone, however much the user has written.
+const WALLS_WITH_NAME = `select venue_id from presences where user_id = new.id
+  union ${wallsNamedIn('posts')} union ${wallsNamedIn('comments')}`;
+
 const NAME_INDEXES = [
   'alter table comments add column venue_id text',
   'update comments set venue_id = (select venue_id from posts where posts.id = comments.post_id)',

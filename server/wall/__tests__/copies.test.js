@@ -118,3 +118,23 @@ test('a card shows its person’s three newest named posts, each for a day', asy
   await world.advance(1.5 * MINUTE);
   assert.deepEqual(await shown(), ['four']);
 });
+
+test('a new photo reaches every wall that its owner has posted on, long after leaving', async (t) => {
+  const world = await createWorld(t);
+  const [writer, reader] = await world.visitors('Mona', 'Salma');
+  const venues = [world.cafe, await world.venue(), await world.venue()];
+  for (const venue of venues) {
+    await writer.goTo(venue);
+    await writer.pin('Passing through', { venue_id: venue.id });
+  }
+  await world.advance(4 * HOUR);
+  const readers = [reader, ...(await world.visitors('Nour', 'Laila'))];
+  for (const [index, venue] of venues.entries()) await readers[index].goTo(venue);
+  const photosShown = () =>
+    Promise.all(venues.map(async (venue, index) => (await readers[index].wall(venue)).posts[0].author.photo?.id));
+
+  assert.deepEqual(await photosShown(), [undefined, undefined, undefined]);
+  const { id } = await writer.photo();
+  await writer.ok('PATCH', '/me', { photo_id: id });
+  assert.deepEqual(await photosShown(), [id, id, id]);
+});
