@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { HOUR } from '../rules/limits.js';
+import { launchHena } from '../server/testing/launch.js';
 import { createClient } from './support/client.js';
 import {
   ANSWER,
@@ -17,7 +18,6 @@ import {
   type,
 } from './support/conversations.js';
 import { expect, test } from './support/fixtures.js';
-import { launchHena } from './support/server.js';
 import { longPress } from './support/touch.js';
 import { button, heading } from './support/wall.js';
 

@@ -1,6 +1,6 @@
 import { MINUTE } from '../rules/limits.js';
+import { launchHena } from '../server/testing/launch.js';
 import { CAFE, ELSEWHERE, expect, OUTSIDE, test } from './support/fixtures.js';
-import { launchHena } from './support/server.js';
 import { button, heading, onboard, postSaying, requestDemoLink } from './support/wall.js';
 
 test('check 3: with location denied, Here explains and offers settings, with no wall', async ({ visitor }) => {

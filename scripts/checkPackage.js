@@ -4,7 +4,7 @@ import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { launchHena } from '../e2e/support/server.js';
+import { launchHena } from '../server/testing/launch.js';
 import { ROOT, run } from './run.js';
 
 const scratch = mkdtempSync(join(tmpdir(), 'hena-package-'));

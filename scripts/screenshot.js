@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 import { createClient } from '../e2e/support/client.js';
-import { launchHena } from '../e2e/support/server.js';
 import { SAMPLE_TALK } from '../server/demo/content.js';
+import { launchHena } from '../server/testing/launch.js';
 import { chromiumOptions } from './chromium.js';
 import { ROOT } from './run.js';
 

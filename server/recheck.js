@@ -1,20 +1,17 @@
 import { sql } from 'kysely';
 import { SECOND } from '../rules/limits.js';
+import { liveSessions } from './accounts/sessions.js';
 import { statement } from './platform/database/statement.js';
 import { sessionRoom, wallsOf } from './platform/realtime.js';
-import { isPresent, venueOf } from './presence/access.js';
+import { venueOf } from './presence/access.js';
 
 const RECHECK_EVERY = 2 * SECOND;
 const LONGEST_UNCHECKED = 10 * SECOND;
 
 const findAdmitted = statement((q, $) =>
-  q
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.user_id')
-    .leftJoin('presences', (join) => join.onRef('presences.user_id', '=', 'users.id').on(isPresent('presences', $.now)))
-    .select(['token_hash', 'presences.venue_id'])
+  liveSessions(q, $)
+    .select('token_hash')
     .where('token_hash', '=', sql`any(${$.sessions})`)
-    .where('expires_at', '>', $.now)
     .where('users.status', '=', 'active'),
 );
 

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
+import { launchHena } from '../../server/testing/launch.js';
 import { createClient } from './client.js';
-import { launchHena } from './server.js';
 
 export { expect };
 export { CAFE, ELSEWHERE, OUTSIDE } from './client.js';

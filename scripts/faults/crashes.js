@@ -3,11 +3,11 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
-import { launchHena } from '../../e2e/support/server.js';
 import { CHAT_LIFE, POSTS_PER_HOUR } from '../../rules/limits.js';
 import { readConfig } from '../../server/config.js';
 import { withHena } from '../../server/context.js';
 import { advanceClock } from '../../server/demo/timeTravel.js';
+import { launchHena } from '../../server/testing/launch.js';
 import { seatPair } from './cast.js';
 
 const KILLS = 50;

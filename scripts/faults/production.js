@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { CAFE } from '../../e2e/support/client.js';
-import { launchHena } from '../../e2e/support/server.js';
 import { readConfig } from '../../server/config.js';
 import { withHena } from '../../server/context.js';
 import { addVenue } from '../../server/demo/samples.js';
 import { addModerator } from '../../server/moderation/staff.js';
 import { createClient, onboard, sessionFor } from '../../server/testing/client.js';
+import { launchHena } from '../../server/testing/launch.js';
 import { startMailServer } from '../../server/testing/mail.js';
 import { relayTo } from '../../server/testing/relay.js';
 

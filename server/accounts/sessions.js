@@ -18,14 +18,17 @@ const ADMITTED = {
 };
 const WHY_NOT = { new: 'profile_needed', under_age: 'under_age', suspended: 'suspended', deleted: 'signed_out' };
 
-const findViewer = statement((q, $) =>
+/** Sessions that have not expired, each with its user and the `venue_id` where they are present. */
+export const liveSessions = (q, $) =>
   q
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
     .leftJoin('presences', (join) => join.onRef('presences.user_id', '=', 'users.id').on(isPresent('presences', $.now)))
-    .select(['users.id', 'users.status', 'sessions.expires_at', 'presences.venue_id'])
-    .where('token_hash', '=', $.tokenHash)
-    .where('expires_at', '>', $.now),
+    .select('presences.venue_id')
+    .where('expires_at', '>', $.now);
+
+const findViewer = statement((q, $) =>
+  liveSessions(q, $).select(['users.id', 'users.status', 'sessions.expires_at']).where('token_hash', '=', $.tokenHash),
 );
 const findModerator = statement((q, $) => q.selectFrom('moderators').select('user_id').where('user_id', '=', $.id));
 const insertSession = statement((q, $) =>

@@ -1,3 +1,4 @@
+import { VENUE_RADIUS_M } from '../../rules/limits.js';
 import { languageOf } from './refusal.js';
 
 export const ID = { type: 'string', pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' };
@@ -6,6 +7,7 @@ export const FLAG = { type: 'boolean' };
 export const DIGITS = { type: 'string', pattern: '^[0-9]{1,15}$' };
 export const LATITUDE = { type: 'number', minimum: -90, maximum: 90 };
 export const LONGITUDE = { type: 'number', minimum: -180, maximum: 180 };
+export const RADIUS = { type: 'integer', minimum: VENUE_RADIUS_M.min, maximum: VENUE_RADIUS_M.max };
 export const oneOf = (...choices) => ({ type: 'string', enum: choices });
 
 /** A field that may be left out or null. */

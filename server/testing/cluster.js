@@ -1,10 +1,10 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { launchHena } from '../../e2e/support/server.js';
 import { readConfig } from '../config.js';
 import { createClient } from './client.js';
 import { createPostgresDatabase } from './databases.js';
+import { launchHena } from './launch.js';
 import { isInstalled, prepareRedis, prepareSeaweed } from './programs.js';
 import { relayTo } from './relay.js';
 

@@ -1,9 +1,8 @@
 import { PassThrough } from 'node:stream';
-import { VENUE_RADIUS_M } from '../../../rules/limits.js';
 import { SHEET_MAX_BYTES } from '../../../rules/moderation.js';
 import { asRefusal } from '../../platform/errors.js';
 import { Refusal } from '../../platform/refusal.js';
-import { FLAG, ID, oneOf, optional, route, TEXT } from '../../platform/routing.js';
+import { FLAG, ID, oneOf, optional, RADIUS, route, TEXT } from '../../platform/routing.js';
 import { importVenues } from './importing.js';
 import { createVenue, editVenue, listVenues, presentVenue } from './venues.js';
 
@@ -13,7 +12,6 @@ const JSON_LINES = 'application/x-ndjson';
 
 const access = 'moderator';
 const SHORT_TEXT = { ...TEXT, maxLength: 200 };
-const RADIUS = { type: 'integer', minimum: VENUE_RADIUS_M.min, maximum: VENUE_RADIUS_M.max };
 const FORM = { name: TEXT, coordinates: SHORT_TEXT, radius_m: RADIUS, active: FLAG };
 
 function summarise({ added, existing, problems, neighbours, venues }) {

@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
-import { endWithThisProcess } from '../../server/testing/programs.js';
+import { endWithThisProcess } from './programs.js';
 
-const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
+const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
 /** Starts `hena` with these arguments as its own process, and resolves once it has printed its address. */
 export async function launchHena(args, env = {}, cli = CLI) {
