@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { stopAll } from '../../rules/signal';
 import { onServerEvent } from '../services/realtime';
 import { fetchContact } from '../stores/firstWords';
 import { createSyncer } from '../stores/syncing';
@@ -14,8 +15,7 @@ export function useContact(personId) {
   );
   useEffect(() => {
     refresh();
-    const stops = ['connect', 'inbox:changed', 'wall:changed'].map((event) => onServerEvent(event, refresh));
-    return () => stops.forEach((stop) => stop());
+    return stopAll(['connect', 'inbox:changed', 'wall:changed'].map((event) => onServerEvent(event, refresh)));
   }, [refresh]);
   return { ...state, refresh };
 }

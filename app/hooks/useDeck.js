@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
+import { stopAll } from '../../rules/signal';
 import { onServerEvent } from '../services/realtime';
 import { useHere } from '../stores/here';
 import { onSafetyChange } from '../stores/safety';
@@ -14,8 +15,7 @@ export function useDeck({ useCards, refresh, hold }) {
     useCallback(() => {
       if (!venueId) return undefined;
       refresh();
-      const stops = [onSafetyChange(refresh), ...STALE_AFTER.map((event) => onServerEvent(event, refresh))];
-      return () => stops.forEach((stop) => stop());
+      return stopAll([onSafetyChange(refresh), ...STALE_AFTER.map((event) => onServerEvent(event, refresh))]);
     }, [refresh, venueId]),
   );
   return useCards();

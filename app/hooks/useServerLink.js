@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { stopAll } from '../../rules/signal';
 import { ignoreRefusal } from '../services/api';
 import { onForegroundChange } from '../services/foreground';
 import { onBackOnline, watchNetwork } from '../services/network';
@@ -8,8 +9,6 @@ import { watchPresence } from '../stores/here';
 import { watchPosts } from '../stores/posts';
 import { refreshAccountQuietly, stageOf, useSession } from '../stores/session';
 import { watchWall } from '../stores/wall';
-
-const stopAll = (stops) => () => stops.forEach((stop) => stop());
 
 function catchUp() {
   loadConfig().catch(ignoreRefusal);

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { conversationTabs } from './conversationScreens';
+import { useWaitingCount } from '../stores/inbox';
 import { screenLayout } from './stackOptions';
 import TabBar from './TabBar';
 
@@ -11,7 +11,21 @@ export const TABS = [
     icon: 'location',
     labelKey: 'common.tabs.here',
   },
-  ...conversationTabs,
+  {
+    name: 'Match',
+    getComponent: () => require('../views/MatchView').default,
+    path: 'app/match',
+    icon: 'albums',
+    labelKey: 'match.title',
+  },
+  {
+    name: 'Inbox',
+    getComponent: () => require('../views/InboxView').default,
+    path: 'app/inbox',
+    icon: 'chatbubbles',
+    labelKey: 'inbox.title',
+    useBadge: useWaitingCount,
+  },
   {
     name: 'Settings',
     getComponent: () => require('../views/SettingsView').default,

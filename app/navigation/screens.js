@@ -1,4 +1,3 @@
-import { conversationScreens } from './conversationScreens';
 import Tabs, { TABS } from './Tabs';
 
 // The server answers only /, /sign-in and /app/* with the app; every other path is the API's.
@@ -31,7 +30,17 @@ const BY_STAGE = {
       getId: ({ params }) => params.postId,
     },
     { name: 'BlockedList', getComponent: () => require('../views/BlockedListView').default, path: 'app/blocked' },
-    ...conversationScreens,
+    // The deck's own swipes would fight the gesture that goes back.
+    {
+      name: 'People',
+      getComponent: () => require('../views/PeopleView').default,
+      path: 'app/people/:personId?',
+      options: { animation: 'slide_from_bottom', gestureEnabled: false },
+    },
+    { name: 'SendLine', getComponent: () => require('../views/SendLineView').default, path: 'app/write/:personId' },
+    { name: 'Line', getComponent: () => require('../views/LineView').default, path: 'app/line/:openerId' },
+    { name: 'Chat', getComponent: () => require('../views/ChatView').default, path: 'app/chat/:chatId' },
+    { name: 'SuperLikes', getComponent: () => require('../views/SuperLikesView').default, path: 'app/super-likes' },
   ],
 };
 

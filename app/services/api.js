@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { REQUEST_TIMEOUT } from '../../rules/limits';
+import { createSignal } from '../../rules/signal';
 import { i18n, t } from '../locales';
-import { createSignal } from '../utils/signal';
 import { explain } from '../utils/text';
 import { syncClock } from './clock';
 import { probeServer, serverAnswered } from './network';

@@ -1,5 +1,5 @@
 import { SECOND } from '../../rules/limits';
-import { createSignal } from '../utils/signal';
+import { createSignal } from '../../rules/signal';
 import { onForegroundChange } from './foreground';
 
 const moved = createSignal();

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import axios from 'axios';
 import { create } from 'zustand';
 import { SECOND } from '../../rules/limits';
+import { stopAll } from '../../rules/signal';
 import { backoff } from '../utils/backoff';
 import { inForeground, onForegroundChange } from './foreground';
 import { SERVER_URL } from './serverUrl';
@@ -41,13 +42,12 @@ export async function probeServer(attempt = 0) {
 export function watchNetwork() {
   // Its own probe would call Google, and every minute. Ours runs only after a failure.
   NetInfo.configure({ reachabilityUrl: `${SERVER_URL}/health`, reachabilityShouldRun: () => false });
-  const stops = [
+  return stopAll([
     NetInfo.addEventListener(({ isConnected }) => {
       useNetwork.setState({ connected: isConnected !== false });
       if (!isOnline()) probeServer();
     }),
     onForegroundChange((shown) => shown && !isOnline() && probeServer()),
     () => clearTimeout(retry),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 }

@@ -1,4 +1,4 @@
-import { createSignal } from '../utils/signal';
+import { createSignal } from '../../rules/signal';
 import { inForeground } from './foreground';
 import * as device from './pushDevice';
 

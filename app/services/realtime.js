@@ -1,8 +1,8 @@
 import { io } from 'socket.io-client';
 import { REQUEST_TIMEOUT } from '../../rules/limits';
+import { createSignal } from '../../rules/signal';
 import { i18n } from '../locales';
 import { backoff, LONGEST_BACKOFF } from '../utils/backoff';
-import { createSignal } from '../utils/signal';
 import { syncClock } from './clock';
 import { onForegroundChange } from './foreground';
 import { onBackOnline, probeServer, serverAnswered } from './network';

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { createSignal } from '../utils/signal';
+import { createSignal } from '../../rules/signal';
 
 const signedOut = createSignal();
 

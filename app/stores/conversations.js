@@ -1,3 +1,4 @@
+import { stopAll } from '../../rules/signal';
 import { onForegroundChange } from '../services/foreground';
 import { onBackOnline } from '../services/network';
 import { Push } from '../services/push';
@@ -59,5 +60,5 @@ export function watchConversations() {
   // What an earlier run left behind may speak of a chat that has since been erased.
   Push.withdrawAll();
   refreshInbox();
-  return () => stops.forEach((stop) => stop());
+  return stopAll(stops);
 }

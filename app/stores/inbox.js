@@ -1,7 +1,7 @@
+import { createSignal } from '../../rules/signal';
 import { api } from '../services/api';
 import { atServerTime, serverNow } from '../services/clock';
 import * as changes from '../utils/inboxChanges';
-import { createSignal } from '../utils/signal';
 import { createAccountStore } from './accountStore';
 import { createLiveCopy } from './syncing';
 

@@ -1,4 +1,5 @@
 import { shallow } from 'zustand/shallow';
+import { stopAll } from '../../rules/signal';
 import { api, ignoreRefusal } from '../services/api';
 import { onServerEvent } from '../services/realtime';
 import { withItem, withReaction } from '../utils/posts';
@@ -8,7 +9,7 @@ import { notifyRefusal } from './notice';
 import { changePosts, dropPost, useWall } from './wall';
 
 /** The posts that have been opened at this venue, by id: `{ post, comments }`, or `{ refusal }` for one that is gone. */
-export const useThreads = createAccountStore(() => ({}));
+export const useOpenedPosts = createAccountStore(() => ({}));
 
 // A comment of one's own arrives twice, as an answer and as an event, and must count once.
 const counted = new Set();
@@ -16,13 +17,13 @@ const latestReaction = new Map();
 
 useHere.subscribe((now, before) => {
   if (now.venue?.id === before.venue?.id) return;
-  useThreads.setState({}, true);
+  useOpenedPosts.setState({}, true);
   counted.clear();
 });
 
 function changeThread(postId, change) {
-  const thread = useThreads.getState()[postId];
-  if (thread?.post) useThreads.setState({ [postId]: { ...thread, ...change(thread) } });
+  const thread = useOpenedPosts.getState()[postId];
+  if (thread?.post) useOpenedPosts.setState({ [postId]: { ...thread, ...change(thread) } });
 }
 
 /** Sets these fields of a post wherever it is shown. One's own reaction is heard three times, and drawn once. */
@@ -31,12 +32,12 @@ function patchPost(postId, fields) {
   changePosts((posts) =>
     posts.some(isStale) ? posts.map((post) => (isStale(post) ? { ...post, ...fields } : post)) : posts,
   );
-  if (isStale(useThreads.getState()[postId]?.post))
+  if (isStale(useOpenedPosts.getState()[postId]?.post))
     changeThread(postId, ({ post }) => ({ post: { ...post, ...fields } }));
 }
 
 function countComments(postId, change) {
-  const post = useWall.getState().posts.find(({ id }) => id === postId) ?? useThreads.getState()[postId]?.post;
+  const post = useWall.getState().posts.find(({ id }) => id === postId) ?? useOpenedPosts.getState()[postId]?.post;
   if (post) patchPost(postId, { comment_count: Math.max(0, post.comment_count + change) });
 }
 
@@ -49,14 +50,14 @@ function addComment(comment) {
 }
 
 /** A temporary refusal leaves what is already shown. */
-export async function loadThread(postId) {
+export async function loadPost(postId) {
   const { venue } = useHere.getState();
   const thread = await api.get(`/posts/${postId}`).catch((refusal) => {
     ignoreRefusal(refusal);
-    return refusal.temporary ? { ...useThreads.getState()[postId], refusal } : { refusal };
+    return refusal.temporary ? { ...useOpenedPosts.getState()[postId], refusal } : { refusal };
   });
   if (useHere.getState().venue?.id !== venue?.id) return;
-  useThreads.setState({ [postId]: thread });
+  useOpenedPosts.setState({ [postId]: thread });
   if (thread.refusal) return;
   thread.comments.forEach(({ id }) => counted.add(id));
   patchPost(postId, thread.post);
@@ -93,12 +94,12 @@ export async function deletePost(postId) {
 
 export async function deleteComment({ id, post_id }) {
   await api.delete(`/comments/${id}`);
-  await loadThread(post_id);
+  await loadPost(post_id);
 }
 
 function removeComments({ post_id, comment_ids }) {
   // An open thread knows which of them this reader could see, and whether they have been taken off already.
-  const known = useThreads.getState()[post_id]?.comments;
+  const known = useOpenedPosts.getState()[post_id]?.comments;
   const removed = ({ id }) => comment_ids.includes(id);
   countComments(post_id, -(known ? known.filter(removed).length : comment_ids.length));
   changeThread(post_id, ({ comments }) => ({ comments: comments.filter((comment) => !removed(comment)) }));
@@ -106,11 +107,10 @@ function removeComments({ post_id, comment_ids }) {
 
 /** Keeps reactions and comments live until the returned function is called. */
 export function watchPosts() {
-  const stops = [
+  return stopAll([
     onServerEvent('reaction:update', ({ post_id, reactions }) => patchPost(post_id, { reactions })),
     onServerEvent('comment:new', ({ comment }) => addComment(comment)),
     onServerEvent('comment:removed', removeComments),
-    onServerEvent('post:removed', ({ post_id }) => useThreads.getState()[post_id] && loadThread(post_id)),
-  ];
-  return () => stops.forEach((stop) => stop());
+    onServerEvent('post:removed', ({ post_id }) => useOpenedPosts.getState()[post_id] && loadPost(post_id)),
+  ]);
 }

@@ -1,4 +1,5 @@
 import { MINUTE } from '../../rules/limits';
+import { stopAll } from '../../rules/signal';
 import { atServerTime, serverNow } from '../services/clock';
 import { inForeground, onForegroundChange } from '../services/foreground';
 import { Push } from '../services/push';
@@ -45,5 +46,5 @@ export function watchReminders() {
     forgetAll,
   ];
   review();
-  return () => stops.forEach((stop) => stop());
+  return stopAll(stops);
 }

@@ -1,5 +1,5 @@
+import { createSignal } from '../../rules/signal';
 import { api } from '../services/api';
-import { createSignal } from '../utils/signal';
 
 const changed = createSignal();
 

@@ -1,5 +1,5 @@
-import { applyLanguage } from './language';
 import { useDemo } from './demo';
+import { applyLanguage } from './language';
 import { usePreferences } from './preferences';
 import { restoreSession, useSession } from './session';
 import { restoreWall } from './wall';

@@ -1,4 +1,5 @@
 import { CHAT_LIFE, OPENER_LIFE } from '../../rules/limits';
+import { stopAll } from '../../rules/signal';
 import { connectRealtime } from '../services/realtime';
 import { clearAccountStores } from '../stores/accountStore';
 import { watchConversations } from '../stores/conversations';
@@ -60,5 +61,5 @@ export const pass = (milliseconds = 0) => jest.advanceTimersByTimeAsync(millisec
 export async function startConversations() {
   const stops = [connectRealtime('token'), watchConversations(), clearAccountStores];
   await pass();
-  return () => stops.forEach((stop) => stop());
+  return stopAll(stops);
 }

@@ -1,7 +1,5 @@
 import { getRandomBytes } from 'expo-crypto';
+import { v4 as uuidFrom } from 'uuid';
 
 /** A UUID for `client_id`. Browsers withhold randomUUID from plain http, which a demo on the local network uses. */
-export function newClientId() {
-  const hex = Array.from(getRandomBytes(15), (byte) => byte.toString(16).padStart(2, '0')).join('');
-  return hex.replace(/(.{8})(.{4})(.{3})(.{3})(.{12})/, '$1-$2-4$3-8$4-$5');
-}
+export const newClientId = () => uuidFrom({ random: getRandomBytes(16) });

@@ -1,17 +1,17 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AboveKeyboard from '../components/chat/AboveKeyboard';
+import AboveKeyboard from '../components/AboveKeyboard';
 import AwaitInbox from '../components/chat/AwaitInbox';
 import ChatHeader from '../components/chat/ChatHeader';
 import ChatNotice from '../components/chat/ChatNotice';
 import ConversationOver from '../components/chat/ConversationOver';
-import SendBar from '../components/SendBar';
 import MessageList from '../components/chat/MessageList';
 import Loading from '../components/Loading';
+import { report } from '../components/safetyActions';
+import SendBar from '../components/SendBar';
 import { useGoBack } from '../hooks/useGoBack';
 import { useHasPassed } from '../hooks/useHasPassed';
 import { useMarkRead } from '../hooks/useMarkRead';
-import { useSafety } from '../hooks/useSafety';
 import { sendMessage, syncThread, useThreads } from '../stores/chat';
 import { dropDraft } from '../stores/drafts';
 import { useInbox } from '../stores/inbox';
@@ -51,7 +51,6 @@ function OpenChat({ chat }) {
 
 function ClosedChat({ chatId, endsAt }) {
   const { t } = useTranslation();
-  const { report } = useSafety();
   const ended = useInbox((inbox) => findById(inbox.ended_chats, chatId));
   const ranOut = useHasPassed(endsAt ? Date.parse(endsAt) : 0) && Boolean(endsAt);
   const endedEarly = ended?.reported ? 'chat.unreadable' : 'chat.endedEarly';

@@ -18,7 +18,7 @@ import { useAction } from '../hooks/useAction';
 import { useGoBack } from '../hooks/useGoBack';
 import { useFootSpace } from '../hooks/useTabBarSpace';
 import { useOnline } from '../services/network';
-import { changeDraft, postDraft, useDraft } from '../stores/draft';
+import { changeDraft, postDraft, useComposer } from '../stores/composer';
 import { useHere } from '../stores/here';
 import { useWall } from '../stores/wall';
 import { explain, readText } from '../utils/text';
@@ -31,7 +31,7 @@ export default function ComposerView({ navigation }) {
   const { venue, status } = useHere();
   const prompt = useWall((wall) => wall.prompt);
   const fewAround = useWall((wall) => wall.hereCount < ANONYMITY_CROWD);
-  const draft = useDraft();
+  const draft = useComposer();
   const [progress, setProgress] = useState(1);
 
   const answering = Boolean(prompt) && draft.promptId === prompt.id;

@@ -4,9 +4,9 @@ import AwaitInbox from '../components/chat/AwaitInbox';
 import ConversationOver from '../components/chat/ConversationOver';
 import PendingLine from '../components/chat/PendingLine';
 import Loading from '../components/Loading';
+import { report } from '../components/safetyActions';
 import { useHandOver } from '../hooks/useHandOver';
 import { useHasPassed } from '../hooks/useHasPassed';
-import { useSafety } from '../hooks/useSafety';
 import { chatRoute } from '../navigation/conversationRoutes';
 import { ignoreRefusal } from '../services/api';
 import { fetchLine } from '../stores/firstWords';
@@ -26,7 +26,6 @@ const UNKNOWN = { mine: true, deadline: 0 };
 
 function GoneLine({ openerId, trace }) {
   const { t } = useTranslation();
-  const { report } = useSafety();
   const [reported, setReported] = useState(trace.reported);
   const timeIsUp = useHasPassed(trace.deadline);
   const lapsed = timeIsUp && trace !== UNKNOWN && !trace.answered;

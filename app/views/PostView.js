@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import AboveKeyboard from '../components/AboveKeyboard';
 import Card from '../components/Card';
-import AboveKeyboard from '../components/chat/AboveKeyboard';
 import Header from '../components/Header';
 import Away, { BackToHere } from '../components/here/Away';
 import Loading from '../components/Loading';
@@ -15,10 +15,10 @@ import PostBody from '../components/wall/PostBody';
 import Reactions from '../components/wall/Reactions';
 import { SPACE } from '../constants/look';
 import { useGoBack } from '../hooks/useGoBack';
-import { useThread } from '../hooks/useThread';
+import { usePost } from '../hooks/usePost';
 import { editDraft } from '../stores/drafts';
 import { useHere } from '../stores/here';
-import { deletePost, loadThread } from '../stores/posts';
+import { deletePost, loadPost } from '../stores/posts';
 import { inThreadOrder } from '../utils/posts';
 import { explain } from '../utils/text';
 
@@ -36,11 +36,11 @@ export default function PostView({ route, navigation }) {
   const { postId } = route.params;
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { post, comments, refusal, gone } = useThread(postId);
+  const { post, comments, refusal, gone } = usePost(postId);
   const input = useRef(null);
   const scroll = useRef(null);
 
-  const retry = () => loadThread(postId);
+  const retry = () => loadPost(postId);
   const leave = () => navigation.isFocused() && goBack();
   const reply = (comment) => {
     editDraft(postId, { parentId: comment.id });

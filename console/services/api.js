@@ -1,10 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { REQUEST_TIMEOUT } from '../../rules/limits.js';
-import { createSignal } from './signal.js';
+import { createSignal } from '../../rules/signal.js';
 
 const TOKEN_KEY = 'hena.console';
-const { announce, subscribe } = createSignal();
+const { announce, listen } = createSignal();
 
 export const queryClient = new QueryClient({
   defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
@@ -21,7 +21,7 @@ export function setToken(token) {
   announce();
 }
 
-export const useToken = () => useSyncExternalStore(subscribe, readToken);
+export const useToken = () => useSyncExternalStore(listen, readToken);
 
 /** Resolves to what `read` makes of the response, and throws the server's sentence on a refusal. */
 async function send(path, { headers, ...request }, read) {

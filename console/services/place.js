@@ -1,14 +1,14 @@
 // The tab is in the address, and what is open inside it is in the history entry, so that Back and reload both work.
 import { useSyncExternalStore } from 'react';
-import { createSignal } from './signal.js';
+import { createSignal } from '../../rules/signal.js';
 
 const NOTHING_OPEN = {};
 
-const { announce, subscribe } = createSignal();
+const { announce, listen } = createSignal();
 window.addEventListener('popstate', announce);
 
-export const useTab = () => useSyncExternalStore(subscribe, () => window.location.hash.slice(1));
-export const usePlace = () => useSyncExternalStore(subscribe, () => window.history.state ?? NOTHING_OPEN);
+export const useTab = () => useSyncExternalStore(listen, () => window.location.hash.slice(1));
+export const usePlace = () => useSyncExternalStore(listen, () => window.history.state ?? NOTHING_OPEN);
 
 /** Opens something that Back closes, in this tab or at another `address`. */
 export function open(place, address) {

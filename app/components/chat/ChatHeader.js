@@ -7,7 +7,6 @@ import { RADIUS, SPACE } from '../../constants/look';
 import { useBlockButton } from '../../hooks/useBlockButton';
 import { useLargeText } from '../../hooks/useLargeText';
 import { themed } from '../../hooks/useLook';
-import { useSafety } from '../../hooks/useSafety';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useConfig } from '../../stores/config';
 import { dismissChatNotice } from '../../stores/dismissedNotices';
@@ -19,6 +18,7 @@ import Gradient from '../Gradient';
 import Header from '../Header';
 import { chatActions } from '../inbox/rowActions';
 import RoundButton from '../RoundButton';
+import { report } from '../safetyActions';
 import { showActions } from '../sheets';
 import UserText from '../UserText';
 
@@ -43,7 +43,6 @@ function ChatHeader({ chat, onDeleted }) {
   const large = useLargeText();
   const demo = useConfig((config) => config.demo);
   const block = useBlockButton(chat.person);
-  const { report } = useSafety();
   const { person } = chat;
   const reportChat = async () => (await report('chat', chat.id)) && dismissChatNotice(chat.id, 'together');
   const showMore = () =>

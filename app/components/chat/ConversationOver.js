@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { INBOX } from '../../navigation/conversationRoutes';
 import Button from '../Button';
 import Header from '../Header';
-import StateScreen from '../StateScreen';
 import Reported from '../Reported';
+import StateScreen from '../StateScreen';
 
 /** What is left of a line or chat: no name and no text. `onReport` is given while its evidence can still be copied. */
 export default function ConversationOver({ heading, title, message, reported, onReport }) {

@@ -3,7 +3,6 @@ import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } f
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/look';
-import { useSafety } from '../../hooks/useSafety';
 import { discardUnsent, hideReported, retryUnsent } from '../../stores/chat';
 import { bubbleRows, sameBubbleRow } from '../../utils/bubbleRows';
 import { formatClockTime } from '../../utils/clockTime';
@@ -13,6 +12,7 @@ import Button from '../Button';
 import Icon from '../Icon';
 import Pill from '../Pill';
 import RoundButton from '../RoundButton';
+import { report } from '../safetyActions';
 import { showActions } from '../sheets';
 import Bubble from './Bubble';
 
@@ -23,7 +23,6 @@ const sideOf = (row) => (row.message.mine ? 'mine' : 'theirs');
 
 function MessageRow({ row, chatId, name }) {
   const { t } = useTranslation();
-  const { report } = useSafety();
   const { id, client_id, mine, reported } = row.message;
   const offer = (...actions) => showActions({ title: t('chat.message'), actions });
 

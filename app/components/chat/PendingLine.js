@@ -7,15 +7,15 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { answerLine } from '../../stores/firstWords';
 import { declineLine, refreshInbox } from '../../stores/inbox';
 import { notify, notifyRefusal } from '../../stores/notice';
+import AboveKeyboard from '../AboveKeyboard';
 import Countdown from '../Countdown';
-import Header from '../Header';
-import TitleRow from '../TitleRow';
 import Fact from '../Fact';
+import Header from '../Header';
 import PersonSummary from '../people/PersonSummary';
 import SafetyButtons, { QuietButton } from '../people/SafetyButtons';
-import AboveKeyboard from './AboveKeyboard';
-import Bubble from './Bubble';
 import SendBar from '../SendBar';
+import TitleRow from '../TitleRow';
+import Bubble from './Bubble';
 
 /** A line that is waiting: to be answered here, or by the person whom it was sent to. */
 export default function PendingLine({ opener }) {

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { stopAll } from '../../../rules/signal';
 import { t } from '../../locales';
 import { alertRoute } from '../../navigation/conversationRoutes';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -33,15 +34,14 @@ function watchAlerts() {
   function dismissIf(isStale) {
     if (banner && banner.notice === useNotice.getState().notice && isStale(banner.alert)) dismissNotice();
   }
-  const stops = [
+  return stopAll([
     Push.onReceive((alert) => {
       if (alert.tapped) open(alert);
       else if (!alreadyOnScreen(alert)) show(alert);
     }),
     navigationRef.addListener('state', () => dismissIf(alreadyOnScreen)),
     onConversationGone((id) => dismissIf((alert) => alert.id === id)),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 }
 
 /** Mounted once while signed in: follows the server, shows banners, and opens what a tapped notification names. */

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/look';
 import { deadlineOf, findWith } from '../../utils/inboxChanges';
-import { ChatRow, EndedChatRow, LineRow, MatchRow, SuperLikesRow } from './rows';
 import SectionTitle from '../SectionTitle';
+import { ChatRow, EndedChatRow, LineRow, MatchRow, SuperLikesRow } from './rows';
 
 const theirsThenSoonest = (a, b) => a.mine - b.mine || deadlineOf(a) - deadlineOf(b);
 const latestFirst = (a, b) => Date.parse(b.last_message.sent_at) - Date.parse(a.last_message.sent_at);

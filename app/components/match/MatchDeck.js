@@ -5,8 +5,8 @@ import { Carousel } from 'react-native-reanimated-carousel';
 import { SPACE } from '../../constants/look';
 import { useBlockButton } from '../../hooks/useBlockButton';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useSafety } from '../../hooks/useSafety';
 import RoundButton from '../RoundButton';
+import { report } from '../safetyActions';
 import SwipeCard from './SwipeCard';
 
 const idOf = (card) => card.id;
@@ -23,7 +23,6 @@ export default function MatchDeck({ cards, onVerdict }) {
   const [size, onLayout] = useLayoutSize();
   const top = useRef(null);
   const block = useBlockButton(cards[0]);
-  const { report } = useSafety();
   const verdictButton = (kind, icon, look) => (
     <RoundButton icon={icon} label={t(`match.${kind}`)} onPress={() => top.current?.fling(kind)} {...look} />
   );

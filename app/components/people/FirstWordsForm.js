@@ -6,8 +6,8 @@ import { setDraft, useDraft } from '../../stores/drafts';
 import { sendLine, writeToHiddenChat, writeToMatch } from '../../stores/firstWords';
 import { readText } from '../../utils/text';
 import Button from '../Button';
-import Field from '../Field';
 import Fact from '../Fact';
+import Field from '../Field';
 
 const WAYS = {
   open: { kind: 'opener', send: (personId, contact, text) => sendLine(personId, text) },

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/look';
 import { useBlockButton } from '../../hooks/useBlockButton';
-import { useSafety } from '../../hooks/useSafety';
 import Button from '../Button';
 import RoundButton from '../RoundButton';
+import { report } from '../safetyActions';
 
 export const QuietButton = (props) => <Button compact kind="plain" style={styles.button} {...props} />;
 const QuietIcon = (props) => <RoundButton kind="plain" size={56} {...props} />;
@@ -13,7 +13,6 @@ const QuietIcon = (props) => <RoundButton kind="plain" size={56} {...props} />;
 export default function SafetyButtons({ person, opener, iconsOnly, onBlocked, style, children }) {
   const { t } = useTranslation();
   const block = useBlockButton(person, onBlocked);
-  const { report } = useSafety();
   const { id, reported } = opener ?? person;
   const Action = iconsOnly ? QuietIcon : QuietButton;
   return (

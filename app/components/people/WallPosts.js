@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/look';
 import { themed } from '../../hooks/useLook';
 import Photo from '../Photo';
+import SectionTitle from '../SectionTitle';
 import TimeAgo from '../TimeAgo';
 import UserText from '../UserText';
-import SectionTitle from '../SectionTitle';
 
 /** What a person has pinned here under their name. */
 export default function WallPosts({ posts, onExpired }) {

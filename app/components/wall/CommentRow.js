@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/look';
-import { deleteComment, loadThread } from '../../stores/posts';
+import { deleteComment, loadPost } from '../../stores/posts';
 import Card from '../Card';
 import Reported from '../Reported';
 import TextButton from '../TextButton';
@@ -17,7 +17,7 @@ export default function CommentRow({ comment, indented, onReply }) {
         <Reported />
       ) : (
         <>
-          <Byline item={comment} size={28} onExpired={() => loadThread(comment.post_id)} />
+          <Byline item={comment} size={28} onExpired={() => loadPost(comment.post_id)} />
           <UserText style={styles.text}>{comment.text}</UserText>
         </>
       )}

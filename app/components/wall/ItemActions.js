@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/look';
 import { useAction } from '../../hooks/useAction';
-import { useSafety } from '../../hooks/useSafety';
 import { useOnline } from '../../services/network';
 import { notifyRefusal } from '../../stores/notice';
+import { block, report } from '../safetyActions';
 import { askToConfirm } from '../sheets';
 import TextButton from '../TextButton';
 
 /** Under a 'post' or 'comment': Delete for one's own, Report and a one-tap Block for another's. */
 export default function ItemActions({ type, item, onDelete, onBlocked, children }) {
   const { t } = useTranslation();
-  const { block, report } = useSafety();
   const disabled = !useOnline();
   const deletion = useAction(async () => {
     const question = {

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/look';
-import { loadThread, useThreads } from '../../stores/posts';
+import { loadPost, useOpenedPosts } from '../../stores/posts';
 import { useWall } from '../../stores/wall';
 import Photo from '../Photo';
 import { showPhoto } from '../PhotoViewer';
@@ -24,7 +24,7 @@ function PromptTag({ promptId }) {
 function PostBody({ post, thumb }) {
   const { t } = useTranslation();
   const { photo } = post;
-  const renew = () => loadThread(post.id).then(() => useThreads.getState()[post.id]?.post?.photo);
+  const renew = () => loadPost(post.id).then(() => useOpenedPosts.getState()[post.id]?.post?.photo);
   const enlarge = () => showPhoto({ photo, onExpired: renew });
   return (
     <View style={styles.body}>

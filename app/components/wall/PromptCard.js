@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/look';
 import { useOnline } from '../../services/network';
-import { changeDraft } from '../../stores/draft';
+import { changeDraft } from '../../stores/composer';
 import AppText from '../AppText';
 import Button from '../Button';
 import Countdown from '../Countdown';

@@ -9,7 +9,7 @@ import { useAction } from '../../hooks/useAction';
 import { themed } from '../../hooks/useLook';
 import { useTabBarSpace } from '../../hooks/useTabBarSpace';
 import { useOnline } from '../../services/network';
-import { changeDraft, onPosted, useDraft } from '../../stores/draft';
+import { changeDraft, onPosted, useComposer } from '../../stores/composer';
 import { loadOlderPosts, refreshWall, useWall } from '../../stores/wall';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
@@ -95,7 +95,7 @@ export default function Wall() {
   const online = useOnline();
 
   const compose = () => {
-    const { text, photo } = useDraft.getState();
+    const { text, photo } = useComposer.getState();
     if (!text && !photo) changeDraft({ promptId: null });
     navigate('Composer');
   };

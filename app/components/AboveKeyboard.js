@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useFootSpace } from '../../hooks/useTabBarSpace';
-import { KeyboardAvoidingView } from '../keyboard';
+import { useFootSpace } from '../hooks/useTabBarSpace';
+import { KeyboardAvoidingView } from './keyboard';
 
 /** A screen whose foot stays above the home bar, or directly above the keyboard when that is open. */
 export default function AboveKeyboard({ children }) {

@@ -9,3 +9,6 @@ export function createSignal() {
     announce: (...values) => [...listeners].forEach((listener) => listener(...values)),
   };
 }
+
+/** One function that calls each of these, which stop listeners or timers. */
+export const stopAll = (stops) => () => stops.forEach((stop) => stop());

@@ -1,7 +1,7 @@
+import { createSignal } from '../../rules/signal';
 import { api } from '../services/api';
 import { uploadPhoto } from '../services/photos';
 import { newClientId } from '../utils/clientId';
-import { createSignal } from '../utils/signal';
 import { readText } from '../utils/text';
 import { createAccountStore } from './accountStore';
 import { useHere } from './here';
@@ -11,7 +11,7 @@ import { addPost } from './wall';
  * The post being written. It outlasts a failure and the composer's closing, in memory, but does not follow its writer
  * to another venue. `clientId` and `photoId` are what a retry repeats, so that it cannot post twice.
  */
-export const useDraft = createAccountStore(() => ({
+export const useComposer = createAccountStore(() => ({
   venueId: null,
   text: '',
   photo: null,
@@ -25,24 +25,24 @@ const posted = createSignal();
 
 export const onPosted = posted.listen;
 
-const clearDraft = () => useDraft.setState(useDraft.getInitialState(), true);
+const clearDraft = () => useComposer.setState(useComposer.getInitialState(), true);
 
 useHere.subscribe(({ venue }) => {
-  const { venueId } = useDraft.getState();
+  const { venueId } = useComposer.getState();
   if (venue && venueId && venue.id !== venueId) clearDraft();
 });
 
 /** A changed draft is a new post to the server. */
 export function changeDraft(changes) {
-  const venueId = useHere.getState().venue?.id ?? useDraft.getState().venueId;
-  useDraft.setState({ ...changes, venueId, clientId: null, photoId: null });
+  const venueId = useHere.getState().venue?.id ?? useComposer.getState().venueId;
+  useComposer.setState({ ...changes, venueId, clientId: null, photoId: null });
 }
 
 export async function postDraft({ venueId, promptId, onProgress }) {
-  const draft = useDraft.getState();
+  const draft = useComposer.getState();
   const clientId = draft.clientId ?? newClientId();
   const photoId = draft.photo && (draft.photoId ?? (await uploadPhoto(draft.photo, onProgress)));
-  useDraft.setState({ clientId, photoId });
+  useComposer.setState({ clientId, photoId });
   try {
     const { post } = await api.post('/posts', {
       venue_id: venueId,
@@ -56,7 +56,7 @@ export async function postDraft({ venueId, promptId, onProgress }) {
   } catch (refusal) {
     if (refusal.code !== 'photo_unusable' || !draft.photoId) throw refusal;
     // An upload is kept for an hour only.
-    useDraft.setState({ photoId: null });
+    useComposer.setState({ photoId: null });
     return postDraft({ venueId, promptId, onProgress });
   }
   clearDraft();
