@@ -1,4 +1,3 @@
-import { useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { SPACE } from '../constants/look';
@@ -32,20 +31,13 @@ export default function SendBar({
 }) {
   const { t } = useTranslation();
   const styles = useThemed();
-  const input = useRef(null);
-  useImperativeHandle(ref, () => input.current);
   const online = useOnline();
   const draft = useDraft(draftId);
   const typed = readText(kind, draft);
   const tooLong = typed.problem === 'text_too_long';
   const ready = online && !typed.problem;
 
-  const send = () => {
-    if (!ready || busy) return;
-    onSend(typed.text);
-    // A browser moves the focus to the button, which would close its keyboard between messages.
-    input.current.focus();
-  };
+  const send = () => ready && !busy && onSend(typed.text);
   const sendOnEnter = (event) => {
     const { key, shiftKey, isComposing } = event.nativeEvent;
     if (key !== 'Enter' || shiftKey || isComposing) return;
@@ -62,7 +54,7 @@ export default function SendBar({
         <View style={styles.row}>
           {children}
           <TextBox
-            ref={input}
+            ref={ref}
             multiline
             grows
             label={label}

@@ -1,5 +1,8 @@
 import { Pressable, StyleSheet } from 'react-native';
 
+// A browser would move the focus to the button, and close the keyboard. A phone does neither.
+const leaveFocus = (event) => event.preventDefault();
+
 /** A button of any shape that shows when it is pressed or disabled. */
 export default function Tappable({ label, disabled, style, ...props }) {
   return (
@@ -7,6 +10,7 @@ export default function Tappable({ label, disabled, style, ...props }) {
       role="button"
       aria-label={label}
       disabled={disabled}
+      onMouseDown={leaveFocus}
       style={({ pressed }) => [styles.button, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

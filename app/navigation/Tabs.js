@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Later from '../components/Later';
 import { useWaitingCount } from '../stores/inbox';
 import { screenLayout } from './stackOptions';
 import TabBar from './TabBar';
@@ -35,13 +36,15 @@ export const TABS = [
   },
 ];
 
+const tabLayout = ({ children }) => screenLayout({ children: <Later>{children}</Later> });
+
 const Tab = createBottomTabNavigator();
 
 export default function Tabs() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={screenLayout}
+      screenLayout={tabLayout}
       tabBar={(props) => <TabBar tabs={TABS} {...props} />}
     >
       {TABS.map(({ name, getComponent }) => (

@@ -1,3 +1,3 @@
 export const stackOptions = () => ({ headerShown: false });
 
-export const screenLayout = undefined;
+export const screenLayout = ({ children }) => children;

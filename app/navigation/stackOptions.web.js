@@ -18,6 +18,7 @@ function HiddenWhenCovered({ children }) {
 export const screenLayout = ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>;
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, contain: 'strict' },
+  // The tabs switch their screens' pointer events off and on, which every row would inherit and be styled anew for.
+  screen: { flex: 1, contain: 'strict', pointerEvents: 'auto' },
   covered: { contentVisibility: 'hidden' },
 });

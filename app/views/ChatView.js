@@ -6,6 +6,7 @@ import ChatHeader from '../components/chat/ChatHeader';
 import ChatNotice from '../components/chat/ChatNotice';
 import ConversationOver from '../components/chat/ConversationOver';
 import MessageList from '../components/chat/MessageList';
+import Later from '../components/Later';
 import Loading from '../components/Loading';
 import { report } from '../components/safetyActions';
 import SendBar from '../components/SendBar';
@@ -38,13 +39,15 @@ function OpenChat({ chat }) {
   return (
     <AboveKeyboard>
       <ChatHeader chat={chat} onDeleted={goBack} />
-      {thread.loaded || thread.outbox.length > 0 ? (
-        <MessageList chat={chat} thread={thread} />
-      ) : (
-        <Loading fills refusal={thread.failure} onRetry={() => syncThread(id)} />
-      )}
-      <ChatNotice chat={chat} thread={thread} />
-      <SendBar draftId={id} label={t('chat.message')} onSend={send} />
+      <Later>
+        {thread.loaded || thread.outbox.length > 0 ? (
+          <MessageList chat={chat} thread={thread} />
+        ) : (
+          <Loading fills refusal={thread.failure} onRetry={() => syncThread(id)} />
+        )}
+        <ChatNotice chat={chat} thread={thread} />
+        <SendBar draftId={id} label={t('chat.message')} onSend={send} />
+      </Later>
     </AboveKeyboard>
   );
 }

@@ -9,6 +9,7 @@ import Field from '../components/Field';
 import FormScroll from '../components/FormScroll';
 import Header from '../components/Header';
 import { KeyboardAvoidingView } from '../components/keyboard';
+import Later from '../components/Later';
 import Note from '../components/Note';
 import Toggle from '../components/Toggle';
 import DraftPhoto from '../components/wall/DraftPhoto';
@@ -50,42 +51,44 @@ export default function ComposerView({ navigation }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Header leave="close" title={t('wall.composer.title')} />
-      <FormScroll enabled={false}>
-        <Field
-          autoFocus
-          multiline
-          grows
-          kind="post"
-          label={t('wall.composer.label')}
-          placeholder={answering ? promptText(prompt, i18n.language) : t('wall.composer.placeholder')}
-          value={draft.text}
-          onChangeText={(text) => change({ text })}
-          readOnly={post.busy}
-          inputStyle={styles.input}
-        />
-        <DraftPhoto photo={draft.photo} disabled={post.busy} onChange={(photo) => change({ photo })} />
-        <Card style={styles.choices}>
-          <Toggle
-            icon="glasses-outline"
-            label={t('wall.composer.anonymous')}
-            detail={t(draft.anonymous ? 'wall.composer.anonymousOn' : 'wall.composer.named')}
-            value={draft.anonymous}
-            disabled={post.busy}
-            onChange={(anonymous) => change({ anonymous })}
+      <Later fills>
+        <FormScroll enabled={false}>
+          <Field
+            autoFocus
+            multiline
+            grows
+            kind="post"
+            label={t('wall.composer.label')}
+            placeholder={answering ? promptText(prompt, i18n.language) : t('wall.composer.placeholder')}
+            value={draft.text}
+            onChangeText={(text) => change({ text })}
+            readOnly={post.busy}
+            inputStyle={styles.input}
           />
-          {draft.anonymous && fewAround && <Note icon="eye-outline">{t('wall.composer.fewAround')}</Note>}
-          {prompt && (
+          <DraftPhoto photo={draft.photo} disabled={post.busy} onChange={(photo) => change({ photo })} />
+          <Card style={styles.choices}>
             <Toggle
-              icon="sparkles-outline"
-              label={t('wall.composer.answerPrompt')}
-              detail={promptText(prompt, i18n.language)}
-              value={answering}
+              icon="glasses-outline"
+              label={t('wall.composer.anonymous')}
+              detail={t(draft.anonymous ? 'wall.composer.anonymousOn' : 'wall.composer.named')}
+              value={draft.anonymous}
               disabled={post.busy}
-              onChange={(on) => change({ promptId: on ? prompt.id : null })}
+              onChange={(anonymous) => change({ anonymous })}
             />
-          )}
-        </Card>
-      </FormScroll>
+            {draft.anonymous && fewAround && <Note icon="eye-outline">{t('wall.composer.fewAround')}</Note>}
+            {prompt && (
+              <Toggle
+                icon="sparkles-outline"
+                label={t('wall.composer.answerPrompt')}
+                detail={promptText(prompt, i18n.language)}
+                value={answering}
+                disabled={post.busy}
+                onChange={(on) => change({ promptId: on ? prompt.id : null })}
+              />
+            )}
+          </Card>
+        </FormScroll>
+      </Later>
       <View style={[styles.foot, { paddingBottom }]}>
         {!online && <Note icon="cloud-offline-outline">{t('wall.composer.offline')}</Note>}
         {online && !venue && status !== 'locating' && <Note icon="walk-outline">{explain('not_present')}</Note>}

@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/look';
@@ -17,6 +17,8 @@ import { showActions } from '../sheets';
 import Bubble from './Bubble';
 
 const NEAR_END = 120;
+// Each new message costs the list more the longer it is, so earlier ones join it only as they are scrolled to.
+const STRETCH = 100;
 const keyOf = (row) => row.key;
 // A row is recycled for one of its own side, which is built of the same views.
 const sideOf = (row) => (row.message.mine ? 'mine' : 'theirs');
@@ -56,10 +58,14 @@ function Preface({ endsAt, sample }) {
 }
 
 /** The bubbles, pinned to the newest unless the reader has scrolled up, when a pill counts what came since. */
-function Bubbles({ chat, thread }) {
+export default function MessageList({ chat, thread }) {
   const { t } = useTranslation();
   const list = useRef(null);
-  const rows = useMemo(() => bubbleRows(thread, chat.origin), [thread, chat.origin]);
+  const [skipped, setSkipped] = useState(Math.max(0, thread.messages.length - STRETCH));
+  const rows = useMemo(
+    () => bubbleRows({ ...thread, messages: thread.messages.slice(skipped) }, chat.origin),
+    [thread, skipped, chat.origin],
+  );
   const { id: chatId, person } = chat;
   const renderItem = useCallback(
     ({ item }) => <MessageRow row={item} chatId={chatId} name={person.first_name} />,
@@ -97,6 +103,8 @@ function Bubbles({ chat, thread }) {
         maintainScrollAtEnd
         maintainVisibleContentPosition
         onScroll={onScroll}
+        onStartReached={() => setSkipped((count) => Math.max(0, count - STRETCH))}
+        onStartReachedThreshold={3}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
         ListHeaderComponent={<Preface endsAt={chat.ends_at} sample={person.sample} />}
@@ -114,11 +122,6 @@ function Bubbles({ chat, thread }) {
       )}
     </View>
   );
-}
-
-/** The bubbles come a frame after the rest of the chat, so that the tap that opens it is answered at once. */
-export default function MessageList(props) {
-  return useDeferredValue(true, false) ? <Bubbles {...props} /> : <View style={styles.fill} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/look';
@@ -9,7 +10,7 @@ import UserText from '../UserText';
 import Byline from './Byline';
 import ItemActions from './ItemActions';
 
-export default function CommentRow({ comment, indented, onReply }) {
+function CommentRow({ comment, indented, onReply }) {
   const { t } = useTranslation();
   return (
     <Card testID={indented ? 'reply' : 'comment'} style={[styles.card, indented && styles.indented]}>
@@ -35,8 +36,10 @@ export default function CommentRow({ comment, indented, onReply }) {
   );
 }
 
+export default memo(CommentRow);
+
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACE.md, paddingBottom: 0 },
+  card: { marginTop: SPACE.sm, paddingTop: SPACE.md, paddingBottom: 0 },
   indented: { marginStart: SPACE.xl },
   text: { marginTop: 6 },
 });
