@@ -4,9 +4,13 @@ const GROUP_WITHIN = 3 * MINUTE;
 
 const statusOf = (message) => message.status ?? 'sent';
 
+// The rows are built again for each new message, and parsing every time was most of that.
+const times = new WeakMap();
+const timeOf = (message) => times.get(message) ?? times.set(message, Date.parse(message.sent_at)).get(message);
+
 function belongTogether(earlier, later) {
   if (!earlier || earlier.mine !== later.mine || statusOf(earlier) !== statusOf(later)) return false;
-  return statusOf(later) !== 'sent' || Date.parse(later.sent_at) - Date.parse(earlier.sent_at) <= GROUP_WITHIN;
+  return statusOf(later) !== 'sent' || timeOf(later) - timeOf(earlier) <= GROUP_WITHIN;
 }
 
 /** A thread as list rows: acknowledged messages, then unsent ones, each knowing its place in a run by one person. */

@@ -17,8 +17,6 @@ import { showActions } from '../sheets';
 import Bubble from './Bubble';
 
 const NEAR_END = 120;
-// Each new message costs the list more the longer it is, so earlier ones join it only as they are scrolled to.
-const STRETCH = 100;
 const keyOf = (row) => row.key;
 // A row is recycled for one of its own side, which is built of the same views.
 const sideOf = (row) => (row.message.mine ? 'mine' : 'theirs');
@@ -61,11 +59,7 @@ function Preface({ endsAt, sample }) {
 export default function MessageList({ chat, thread }) {
   const { t } = useTranslation();
   const list = useRef(null);
-  const [skipped, setSkipped] = useState(Math.max(0, thread.messages.length - STRETCH));
-  const rows = useMemo(
-    () => bubbleRows({ ...thread, messages: thread.messages.slice(skipped) }, chat.origin),
-    [thread, skipped, chat.origin],
-  );
+  const rows = useMemo(() => bubbleRows(thread, chat.origin), [thread, chat.origin]);
   const { id: chatId, person } = chat;
   const renderItem = useCallback(
     ({ item }) => <MessageRow row={item} chatId={chatId} name={person.first_name} />,
@@ -103,8 +97,6 @@ export default function MessageList({ chat, thread }) {
         maintainScrollAtEnd
         maintainVisibleContentPosition
         onScroll={onScroll}
-        onStartReached={() => setSkipped((count) => Math.max(0, count - STRETCH))}
-        onStartReachedThreshold={3}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
         ListHeaderComponent={<Preface endsAt={chat.ends_at} sample={person.sample} />}

@@ -23,6 +23,8 @@ const OPEN_SKY = 72;
 const TOP_HEIGHT = 400;
 // Above this, a new post simply appears under the prompt. Below it, the list holds the reader's place.
 const READING_OFFSET = 240;
+// A page that comes late has all its first rows drawn in one long task.
+const SCREENS_FETCHED_AHEAD = 5;
 
 const keyOf = (post) => post.id;
 const shapeOf = (post) => (post.photo ? 'photo' : 'text');
@@ -70,7 +72,7 @@ const Posts = memo(function Posts({ posts }) {
       maintainVisibleContentPosition={reading}
       onScroll={({ nativeEvent }) => setReading(nativeEvent.contentOffset.y > READING_OFFSET)}
       onEndReached={() => older.run()}
-      onEndReachedThreshold={2}
+      onEndReachedThreshold={reading ? SCREENS_FETCHED_AHEAD : 1}
       ListHeaderComponent={TOP}
       ListEmptyComponent={NoPosts}
       ListFooterComponent={<WallFoot busy={older.busy} refusal={older.refusal} onRetry={older.run} />}
