@@ -7,6 +7,7 @@ const TRANSFORMED = [
   '@notifee',
   '@legendapp',
   'standard-navigation',
+  'uuid',
 ];
 
 module.exports = {

@@ -11,22 +11,24 @@ const leftOut = [
   !chromiumPath && 'the browser tests: install Chromium (apt-get install chromium) or set CHROMIUM to its path',
 ].filter(Boolean);
 
-function nodeTests(...folders) {
-  const files = folders.flatMap((folder) =>
+const testsIn = (...folders) =>
+  folders.flatMap((folder) =>
     readdirSync(join(ROOT, folder), { recursive: true })
       .filter((file) => file.endsWith('.test.js'))
       .map((file) => join(folder, file)),
   );
-  return `node --test --test-reporter=spec --test-timeout=600000 ${files.join(' ')}`;
-}
+const runsOnSqlite = (file) => !file.endsWith('.postgres.test.js');
+const nodeTests = (files) => `node --test --test-reporter=spec --test-timeout=600000 ${files.join(' ')}`;
 
 if (process.env.CI && leftOut.length > 0) throw new Error(`CI may not leave out ${leftOut.join('; nor ')}`);
 
 setUp();
 run('ESLint', 'npm exec -- eslint --max-warnings 0 .');
 run('Prettier', 'npm exec -- prettier --check .');
-run('Rules, and the server on SQLite', nodeTests('rules', 'bench/presence', 'server'), { TEST_DATABASE_URL: '' });
-if (postgresUrl) run('The server on PostgreSQL', nodeTests('server'));
+run('Rules, and the server on SQLite', nodeTests(testsIn('rules', 'bench/presence', 'server').filter(runsOnSqlite)), {
+  TEST_DATABASE_URL: '',
+});
+if (postgresUrl) run('The server on PostgreSQL', nodeTests(testsIn('server')));
 run('The app under the iOS and Android presets', 'npm test -w app', { EXPO_OFFLINE: '1' });
 if (chromiumPath) run('The app and the console in Chromium', 'npm exec -- playwright test');
 

@@ -14,14 +14,13 @@ import { openFiles } from '../platform/files.js';
 import { RATE_LIMITS } from '../platform/rateLimits.js';
 import { connectSocket, createClient, onboard, sessionFor, upload } from '../testing/client.js';
 import { MISSING_PROGRAMS, startCluster } from '../testing/cluster.js';
-import { POSTGRES_URL } from '../testing/databases.js';
 import { eventually } from '../testing/programs.js';
 import { filesUnder } from '../testing/traces.js';
 import { picture } from '../testing/world.js';
 
 const CAFE = { lat: 30.0444, lng: 31.2357 };
 const missing = MISSING_PROGRAMS.join(' and ');
-const skip = POSTGRES_URL ? !process.env.CI && missing !== '' && `needs ${missing} on PATH` : 'needs TEST_DATABASE_URL';
+const skip = !process.env.CI && missing !== '' && `needs ${missing} on PATH`;
 
 const through = (instance, { id, token }) => ({ ...createClient(instance.url, token, { connection: 'close' }), id });
 const checkIn = (user) => user.post('/here', { ...CAFE, accuracy: 10 });

@@ -1,14 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SECOND } from '../../rules/limits.js';
-import { createPostgresDatabase, POSTGRES_URL } from '../testing/databases.js';
+import { createPostgresDatabase } from '../testing/databases.js';
 import { eventually } from '../testing/programs.js';
 import { relayTo } from '../testing/relay.js';
 import { createWorld } from '../testing/world.js';
 
-const skip = !POSTGRES_URL && 'needs TEST_DATABASE_URL';
-
-test('PostgreSQL going away or falling silent gives 503, and Hena recovers by itself', { skip }, async (t) => {
+test('PostgreSQL going away or falling silent gives 503, and Hena recovers by itself', async (t) => {
   const database = await createPostgresDatabase();
   const line = await relayTo(database.url);
   const world = await createWorld(t, { databaseUrl: line.url, queryTimeout: 5 * SECOND });
