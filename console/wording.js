@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '../rules/limits.js';
+import { isolate } from '../rules/text.js';
 
 const CAIRO_TIME = new Intl.DateTimeFormat('en-GB', {
   dateStyle: 'medium',
@@ -14,9 +15,6 @@ export function duration(ms) {
   if (ms >= 2 * DAY) return counted(Math.floor(ms / DAY), 'day');
   return ms >= HOUR ? counted(Math.floor(ms / HOUR), 'hour') : counted(Math.floor(ms / MINUTE), 'minute');
 }
-
-/** Keeps a name's direction from spilling into the sentence around it. */
-export const isolated = (text) => `\u2068${text}\u2069`;
 
 export const SUSPENSION = 'They are cut off at once, their chats end, and everything with their name is hidden.';
 
@@ -69,5 +67,5 @@ const ON_A_REPORT = ['dismiss', 'uphold', 'remove', 'remove_photo', 'remove_line
 
 export function describeAction({ action, detail, subject }) {
   const object = ON_A_REPORT.includes(action) ? TYPES[detail].toLowerCase() : (subject ?? detail);
-  return object ? `${ACTIONS[action]}: ${isolated(object)}` : ACTIONS[action];
+  return object ? `${ACTIONS[action]}: ${isolate(object)}` : ACTIONS[action];
 }

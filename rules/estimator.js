@@ -16,7 +16,7 @@
  *     }
  *   }
  *
- *   track = forceCheck(track); step();               // on opening, on returning to the foreground, on "Check again"
+ *   track = EMPTY_TRACK; step();                     // on opening, on returning to the foreground, on "Check again"
  */
 import { metresBetween } from './geo.js';
 import { MINUTE, PRESENCE_CHECK_EVERY, SECOND, WORST_ACCURACY_M } from './limits.js';
@@ -29,13 +29,11 @@ const FORGET_AFTER = 20 * MINUTE;
 const UNKNOWN_ACCURACY_M = 1000;
 const NEWS_BEYOND_M = 15;
 
+/** The user may be anywhere, so the next fix is checked alone and at once. */
 export const EMPTY_TRACK = Object.freeze({ belief: null, usable: null, latest: null, answered: null, owed: true });
 
 // The phone's clock can be set back, which must not keep anything young.
 const isWithin = (span, event, now) => Boolean(event) && event.at <= now && now - event.at < span;
-
-/** The user asked, or the app was away: they may be anywhere, so the next fix is checked alone and at once. */
-export const forceCheck = () => EMPTY_TRACK;
 
 export function addFix(track, { lat, lng, accuracy, mocked }, now) {
   // Android may give no accuracy, and iOS gives a negative one for an invalid fix.

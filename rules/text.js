@@ -40,3 +40,6 @@ export function textDirection(text) {
 /** Arabic-Indic and Persian digits as 0-9, without the direction marks that Arabic keyboards and pasting add. */
 export const westernDigits = (typed) =>
   typed.replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16)).replace(/\p{Cf}/gu, '');
+
+/** Keeps a name from reordering the sentence around it when the two run in different directions. */
+export const isolate = (name) => `\u2068${name}\u2069`;

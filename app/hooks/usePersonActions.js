@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { isolate } from '../../rules/text';
 import { t } from '../locales';
 import { sendLineRoute } from '../navigation/conversationRoutes';
 import { ignoreRefusal } from '../services/api';
 import { notify, notifyRefusal } from '../stores/notice';
 import { sendLike, setFollowing } from '../stores/people';
-import { isolate } from '../utils/text';
 
 /** Liking and following, from any screen. Each tells the user how it went, and `like` resolves to whether it did. */
 export function usePersonActions() {

@@ -1,12 +1,4 @@
-import {
-  addFix,
-  checkAnswered,
-  checkFailed,
-  dueCheck,
-  EMPTY_TRACK,
-  forceCheck,
-  READ_FIX_EVERY,
-} from '../../rules/estimator';
+import { addFix, checkAnswered, checkFailed, dueCheck, EMPTY_TRACK, READ_FIX_EVERY } from '../../rules/estimator';
 import { FADE_AFTER, PRESENCE_CHECK_EVERY } from '../../rules/limits';
 import { api, ignoreRefusal, onRefusal } from '../services/api';
 import { atServerTime, onClockMoved, serverNow } from '../services/clock';
@@ -72,7 +64,7 @@ async function check(myTurn) {
   const { fix, obstacle } = await locate();
   if (myTurn !== turn) return;
   if (obstacle) {
-    track = forceCheck(track);
+    track = EMPTY_TRACK;
     return NO_PERMISSION.includes(obstacle) ? leave(obstacle) : stumble(obstacle);
   }
   if (fix) track = addFix(track, fix, performance.now());
@@ -108,7 +100,7 @@ async function step() {
 }
 
 export function checkNow() {
-  track = forceCheck(track);
+  track = EMPTY_TRACK;
   return step();
 }
 
@@ -124,7 +116,7 @@ export async function checkAgain() {
 function fade() {
   if (!useHere.getState().venue) return;
   leave('locating');
-  track = forceCheck(track);
+  track = EMPTY_TRACK;
   // One account on two devices in two places would otherwise take the presence from each other without pause.
   rechecks = [...rechecks.filter((at) => serverNow() - at < READ_FIX_EVERY), serverNow()];
   if (rechecks.length > QUICK_RECHECKS) return;

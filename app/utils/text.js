@@ -12,6 +12,3 @@ export function readText(kind, typed) {
   const problem = textProblem(kind, text);
   return { text, problem, error: problem && explain(problem, { max: TEXT_LIMITS[kind] }) };
 }
-
-/** Keeps a name from reordering the sentence around it when the two run in different directions. */
-export const isolate = (name) => `\u2068${name}\u2069`;

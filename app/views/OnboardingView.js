@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ageRange, GENDERS } from '../../rules/account';
 import { cairoYear } from '../../rules/calendar';
+import { isolate } from '../../rules/text';
 import Checkbox from '../components/account/Checkbox';
 import LegalLinks from '../components/account/LegalLinks';
 import LineField from '../components/account/LineField';
@@ -24,7 +25,6 @@ import { serverNow } from '../services/clock';
 import { uploadPhoto } from '../services/photos';
 import { createProfile, signOut } from '../stores/session';
 import { readProfileForm } from '../utils/profileForm';
-import { isolate } from '../utils/text';
 
 const BLANK = { name: '', year: '', gender: null, line: '', photo: null, accepted: false };
 

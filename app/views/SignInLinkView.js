@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
+import { isolate } from '../../rules/text';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import ErrorText from '../components/ErrorText';
@@ -9,7 +10,7 @@ import { useAction } from '../hooks/useAction';
 import { useGoBack } from '../hooks/useGoBack';
 import { openLinkInApp } from '../services/links';
 import { signInWithLink, useSession } from '../stores/session';
-import { explain, isolate } from '../utils/text';
+import { explain } from '../utils/text';
 
 const ON_WEB = Platform.OS === 'web';
 

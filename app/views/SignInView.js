@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { readEmail } from '../../rules/account';
+import { isolate } from '../../rules/text';
 import LanguageButton from '../components/account/LanguageButton';
 import LegalLinks from '../components/account/LegalLinks';
 import Button from '../components/Button';
@@ -16,7 +17,7 @@ import { useAction } from '../hooks/useAction';
 import { useConfig } from '../stores/config';
 import { notify } from '../stores/notice';
 import { requestLink } from '../stores/session';
-import { explain, isolate } from '../utils/text';
+import { explain } from '../utils/text';
 
 function LinkSent({ email, onChangeEmail }) {
   const { t } = useTranslation();

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { SHEET_MAX_BYTES } from '../../rules/moderation.js';
+import { isolate } from '../../rules/text.js';
 import { Field } from '../components/Form.jsx';
 import { Failure, Notice } from '../components/Notice.jsx';
 import { upload } from '../services/api.js';
 import { goBack } from '../services/place.js';
 import { useChange } from '../services/queries.js';
-import { counted, isolated } from '../wording.js';
+import { counted } from '../wording.js';
 
 const Lines = ({ title, total, lines }) =>
   total > 0 && (
@@ -84,13 +85,13 @@ export function VenueImport() {
             title="Close neighbours, which do better as one wall"
             total={outcome.neighbour_count}
             lines={outcome.neighbours.map(
-              ({ line, name, other }) => `Line ${line}: ${isolated(name)} is next to ${isolated(other)}`,
+              ({ line, name, other }) => `Line ${line}: ${isolate(name)} is next to ${isolate(other)}`,
             )}
           />
           <Lines
             title="New venues"
             total={outcome.added}
-            lines={outcome.sample.map(({ name, lat, lng }) => `${lat}, ${lng} · ${isolated(name)}`)}
+            lines={outcome.sample.map(({ name, lat, lng }) => `${lat}, ${lng} · ${isolate(name)}`)}
           />
         </>
       )}

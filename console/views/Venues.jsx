@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { TEXT_LIMITS, VENUE_RADIUS_M } from '../../rules/limits.js';
 import { NEIGHBOUR_M } from '../../rules/moderation.js';
+import { isolate } from '../../rules/text.js';
 import { Editor } from '../components/Editor.jsx';
 import { Field, Tick } from '../components/Form.jsx';
 import { Table, Tag, Typed } from '../components/Listing.jsx';
 import { Empty, Notice } from '../components/Notice.jsx';
 import { open, remember, usePlace } from '../services/place.js';
 import { usePages } from '../services/queries.js';
-import { isolated } from '../wording.js';
 import { VenueImport } from './VenueImport.jsx';
 
 const NEW_VENUE = { radius_m: VENUE_RADIUS_M.default, active: true };
@@ -60,9 +60,9 @@ const VenueEditor = ({ onSaved }) => (
 
 const Saved = ({ venue, neighbours }) => (
   <Notice warning={neighbours.length > 0}>
-    Saved {isolated(venue.name)}.
+    Saved {isolate(venue.name)}.
     {neighbours.length > 0 &&
-      ` It is within ${NEIGHBOUR_M} m of ${neighbours.map(({ name }) => isolated(name)).join(', ')}. Phones cannot tell such neighbours apart, so keep one active as the wall for all.`}
+      ` It is within ${NEIGHBOUR_M} m of ${neighbours.map(({ name }) => isolate(name)).join(', ')}. Phones cannot tell such neighbours apart, so keep one active as the wall for all.`}
   </Notice>
 );
 

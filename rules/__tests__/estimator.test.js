@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { addFix, checkAnswered, checkFailed, dueCheck, EMPTY_TRACK, forceCheck, READ_FIX_EVERY } from '../estimator.js';
+import { addFix, checkAnswered, checkFailed, dueCheck, EMPTY_TRACK, READ_FIX_EVERY } from '../estimator.js';
 import { metresBetween, offsetBy } from '../geo.js';
 import { HOUR, MINUTE, PRESENCE_CHECK_EVERY, SECOND, WORST_ACCURACY_M } from '../limits.js';
 
@@ -89,7 +89,7 @@ describe('when a check is due', () => {
   it('answers a forced check with the next fix alone, whatever came before', () => {
     holds(history, anyFix, (fixes, fix) => {
       const phone = phoneAfter(fixes);
-      phone.track = forceCheck(phone.track);
+      phone.track = EMPTY_TRACK;
       assert.equal(phone.read(null), null);
       assert.deepEqual(phone.read(fix), fix);
     });
@@ -97,7 +97,7 @@ describe('when a check is due', () => {
 
   it('still owes a check that was forced while another was in flight', () => {
     const phone = seated();
-    phone.track = checkAnswered(forceCheck(phone.track), fixAt(0), { status: 'venue' }, phone.now);
+    phone.track = checkAnswered(EMPTY_TRACK, fixAt(0), { status: 'venue' }, phone.now);
     assert.deepEqual(phone.read(fixAt(5)), fixAt(5));
   });
 

@@ -2,11 +2,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isolate } from '../../../rules/text';
 import { CHAT_ENDING_SOON } from '../../constants/chat';
 import { chatRoute, lineRoute, sendLineRoute } from '../../navigation/conversationRoutes';
 import { useThreads } from '../../stores/chat';
 import { awaitsMyAnswer } from '../../utils/inboxChanges';
-import { isolate } from '../../utils/text';
 import InboxRow from './InboxRow';
 import { chatActions, endedChatActions, lineActions, unmatchAction } from './rowActions';
 

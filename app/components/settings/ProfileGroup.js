@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isolate } from '../../../rules/text';
 import { SPACE } from '../../constants/look';
 import { useAction } from '../../hooks/useAction';
 import { uploadPhoto } from '../../services/photos';
 import { notify } from '../../stores/notice';
 import { updateProfile } from '../../stores/session';
-import { isolate, readText } from '../../utils/text';
+import { readText } from '../../utils/text';
 import LineField from '../account/LineField';
 import PhotoButton from '../account/PhotoButton';
 import AppText from '../AppText';

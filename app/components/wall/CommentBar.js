@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isolate } from '../../../rules/text';
 import { SPACE } from '../../constants/look';
 import { useAction } from '../../hooks/useAction';
 import { themed } from '../../hooks/useLook';
 import { clientIdOfDraft, editDraft, useDrafts } from '../../stores/drafts';
 import { sendComment } from '../../stores/posts';
-import { isolate, readText } from '../../utils/text';
+import { readText } from '../../utils/text';
 import RoundButton from '../RoundButton';
 import SendBar, { SEND_BAR_HEIGHT } from '../SendBar';
 import TextButton from '../TextButton';
