@@ -113,3 +113,31 @@ test('an answer says when its prompt has passed, and takes a first reaction on t
   await hena.advance(PROMPT_LIFE);
   await expect(postSaying(page, 'Tea')).toContainText('Earlier prompt');
 });
+
+test('a long thread draws only the comments near the screen, and can be read, answered and added to', async ({
+  hena,
+  visitor,
+}) => {
+  const { page, post } = await visitor({ name: 'Salma' });
+  const { id } = await post({ text: 'Backgammon?' });
+  const writers = await Promise.all(['Omar', 'Nour', 'Laila', 'Karim'].map((name) => hena.member({ name })));
+  for (let number = 1; number <= 60; number++) {
+    await writers[number % 4].api('POST', `/posts/${id}/comments`, { text: `Move ${number}.`, anonymous: false });
+  }
+  await expect(button(page, '60 comments')).toBeVisible();
+  await openPost(page, 'Backgammon?');
+  const comments = page.getByTestId(/^(comment|reply)$/);
+  const saying = (text) => comments.filter({ hasText: text });
+  await expect(saying('Move 1.')).toBeInViewport();
+  expect(await comments.count()).toBeLessThan(30);
+
+  await button(saying('Move 1.'), 'Reply').click();
+  await comment(page, 'A bold opening');
+  await expect(saying('A bold opening')).toBeInViewport();
+  await expect(saying('Move 1.')).toBeInViewport();
+
+  await comment(page, 'Good game');
+  await expect(saying('Good game')).toBeInViewport();
+  await expect(saying('Move 60.')).toBeInViewport();
+  await expect(page.getByLabel('Your comment')).toBeFocused();
+});

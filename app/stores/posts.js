@@ -1,8 +1,8 @@
 import { shallow } from 'zustand/shallow';
-import { stopAll } from '../../rules/signal';
+import { createSignal, stopAll } from '../../rules/signal';
 import { api, ignoreRefusal } from '../services/api';
 import { onServerEvent } from '../services/realtime';
-import { withItem, withReaction } from '../utils/posts';
+import { withCommentCounted, withItem, withReaction } from '../utils/posts';
 import { createAccountStore } from './accountStore';
 import { useHere } from './here';
 import { notifyRefusal } from './notice';
@@ -11,14 +11,11 @@ import { changePosts, dropPost, useWall } from './wall';
 /** The posts that have been opened at this venue, by id: `{ post, comments }`, or `{ refusal }` for one that is gone. */
 export const useOpenedPosts = createAccountStore(() => ({}));
 
-// A comment of one's own arrives twice, as an answer and as an event, and must count once.
-const counted = new Set();
+const threadChanges = createSignal();
 const latestReaction = new Map();
 
 useHere.subscribe((now, before) => {
-  if (now.venue?.id === before.venue?.id) return;
-  useOpenedPosts.setState({}, true);
-  counted.clear();
+  if (now.venue?.id !== before.venue?.id) useOpenedPosts.setState({}, true);
 });
 
 function changeThread(postId, change) {
@@ -36,31 +33,38 @@ function patchPost(postId, fields) {
     changeThread(postId, ({ post }) => ({ post: { ...post, ...fields } }));
 }
 
-function countComments(postId, change) {
-  const post = useWall.getState().posts.find(({ id }) => id === postId) ?? useOpenedPosts.getState()[postId]?.post;
-  if (post) patchPost(postId, { comment_count: Math.max(0, post.comment_count + change) });
+function addComment(comment) {
+  const count = (post) => withCommentCounted(post, comment);
+  changePosts((posts) => (posts.some((post) => count(post) !== post) ? posts.map(count) : posts));
+  changeThread(comment.post_id, ({ post, comments }) => ({
+    post: count(post),
+    comments: withItem(comments, comment, { newestFirst: false }),
+  }));
 }
 
-/** True the first time that it is given a key. */
-const firstTime = (key) => !counted.has(key) && Boolean(counted.add(key));
-
-function addComment(comment) {
-  changeThread(comment.post_id, ({ comments }) => ({ comments: withItem(comments, comment, { newestFirst: false }) }));
-  if (firstTime(comment.id)) countComments(comment.post_id, 1);
+/** Makes a change now, and again over the older answer to a fetch of that post that is under way. */
+function hear(change, news) {
+  change(news);
+  threadChanges.announce(news.post_id, () => change(news));
 }
 
 /** A temporary refusal leaves what is already shown. */
 export async function loadPost(postId) {
   const { venue } = useHere.getState();
-  const thread = await api.get(`/posts/${postId}`).catch((refusal) => {
-    ignoreRefusal(refusal);
-    return refusal.temporary ? { ...useOpenedPosts.getState()[postId], refusal } : { refusal };
-  });
+  const heard = [];
+  const stopListening = threadChanges.listen((id, again) => id === postId && heard.push(again));
+  const thread = await api
+    .get(`/posts/${postId}`)
+    .catch((refusal) => {
+      ignoreRefusal(refusal);
+      return refusal.temporary ? { ...useOpenedPosts.getState()[postId], refusal } : { refusal };
+    })
+    .finally(stopListening);
   if (useHere.getState().venue?.id !== venue?.id) return;
   useOpenedPosts.setState({ [postId]: thread });
   if (thread.refusal) return;
-  thread.comments.forEach(({ id }) => counted.add(id));
-  patchPost(postId, thread.post);
+  patchPost(postId, { ...thread.post, heardComments: undefined });
+  heard.forEach((again) => again());
 }
 
 /** Shows the reaction at once. Choosing one's current reaction takes it back. */
@@ -84,7 +88,7 @@ export async function toggleReaction(post, chosen) {
 
 export async function sendComment(postId, body) {
   const { comment } = await api.post(`/posts/${postId}/comments`, body);
-  addComment(comment);
+  hear(addComment, comment);
 }
 
 export async function deletePost(postId) {
@@ -101,16 +105,20 @@ function removeComments({ post_id, comment_ids }) {
   // An open thread knows which of them this reader could see, and whether they have been taken off already.
   const known = useOpenedPosts.getState()[post_id]?.comments;
   const removed = ({ id }) => comment_ids.includes(id);
-  countComments(post_id, -(known ? known.filter(removed).length : comment_ids.length));
+  const fewer = known ? known.filter(removed).length : comment_ids.length;
+  const post = useWall.getState().posts.find(({ id }) => id === post_id) ?? useOpenedPosts.getState()[post_id]?.post;
+  if (post) patchPost(post_id, { comment_count: Math.max(0, post.comment_count - fewer) });
   changeThread(post_id, ({ comments }) => ({ comments: comments.filter((comment) => !removed(comment)) }));
 }
+
+const showReactions = ({ post_id, reactions }) => patchPost(post_id, { reactions });
 
 /** Keeps reactions and comments live until the returned function is called. */
 export function watchPosts() {
   return stopAll([
-    onServerEvent('reaction:update', ({ post_id, reactions }) => patchPost(post_id, { reactions })),
-    onServerEvent('comment:new', ({ comment }) => addComment(comment)),
-    onServerEvent('comment:removed', removeComments),
+    onServerEvent('reaction:update', (update) => hear(showReactions, update)),
+    onServerEvent('comment:new', ({ comment }) => hear(addComment, comment)),
+    onServerEvent('comment:removed', (removal) => hear(removeComments, removal)),
     onServerEvent('post:removed', ({ post_id }) => useOpenedPosts.getState()[post_id] && loadPost(post_id)),
   ]);
 }

@@ -6,6 +6,13 @@ export function withReaction(post, emoji) {
   return { ...post, reactions, my_reaction: emoji };
 }
 
+/** The post with this comment counted once, however often it is heard and whether or not the server had counted it. */
+export function withCommentCounted(post, { id, post_id, created_at }) {
+  const { heardComments = [] } = post;
+  if (post.id !== post_id || created_at <= (post.last_comment_at ?? '') || heardComments.includes(id)) return post;
+  return { ...post, comment_count: post.comment_count + 1, heardComments: [...heardComments, id] };
+}
+
 /** The list with this item in it once, in order of `created_at`. An item already there is kept unless it is `mine`. */
 export function withItem(items, item, { newestFirst }) {
   if (items.some(({ id }) => id === item.id)) {

@@ -19,19 +19,19 @@ export const postsAt = (q, $) =>
   onShow(q, 'posts', 'venue_id', 'photo', 'prompt_id', 'reactions')
     .select([
       sql`(select string_agg(user_id || '=' || emoji, ' ') from reactions where post_id = posts.id)`.as('reactors'),
-      sql`(select string_agg(${sideOfItem('comments')}, ' ') from comments
+      sql`(select string_agg(${sideOfItem('comments')} || '=' || comments.created_at, ' ') from comments
         join users commenter on commenter.id = comments.author_id
         where comments.post_id = posts.id and ${isOnShow('comments', 'commenter')})`.as('commenters'),
     ])
     .where('posts.venue_id', '=', $.venueId)
     .where('posts.state', '=', 'shown');
 
-const words = (text) => text?.split(' ') ?? [];
+const pairs = (text) => text?.split(' ').map((pair) => pair.split('=')) ?? [];
 
 export const readPostRow = (row) =>
   Object.assign(row, {
-    reactors: new Map(words(row.reactors).map((pair) => pair.split('='))),
-    commenters: words(row.commenters),
+    reactors: new Map(pairs(row.reactors)),
+    commenters: pairs(row.commenters).map(([side, at]) => ({ side, at: Number(at) })),
   });
 
 const comments = (q) => onShow(q, 'comments', 'post_id', 'parent_id');
@@ -44,11 +44,14 @@ const findThread = statement((q, $) =>
 
 const commentFor = (sight, row) => ({ mine: row.author_id === sight.viewerId, reported: sight.hasReported(row.id) });
 
-export const postFor = (sight, row) =>
-  Object.assign(commentFor(sight, row), {
+export function postFor(sight, row) {
+  const commenters = row.commenters.filter(({ side }) => sight.sees(side));
+  return Object.assign(commentFor(sight, row), {
     my_reaction: row.reactors.get(sight.viewerId) ?? null,
-    comment_count: row.commenters.reduce((count, side) => count + sight.sees(side), 0),
+    comment_count: commenters.length,
+    last_comment_at: commenters.reduce((last, { at }) => Math.max(last, at), null),
   });
+}
 
 /** A post as the viewer may see it now, with their `sight`. A post on another wall looks like one that does not exist. */
 export async function requirePost(hena, db, viewer, id) {

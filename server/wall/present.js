@@ -22,6 +22,7 @@ export const presentPost = (hena, row) =>
     reactions: presentReactions(row.reactions),
     my_reaction: row.my_reaction,
     comment_count: row.comment_count,
+    last_comment_at: row.last_comment_at && iso(row.last_comment_at),
   });
 
 export const presentComment = (hena, row) =>

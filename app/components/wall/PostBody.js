@@ -41,7 +41,7 @@ function PostBody({ post, thumb }) {
   );
 }
 
-const DRAWN_ELSEWHERE = new Set(['reactions', 'my_reaction', 'comment_count']);
+const DRAWN_ELSEWHERE = new Set(['reactions', 'my_reaction', 'comment_count', 'last_comment_at', 'heardComments']);
 
 export default memo(
   PostBody,

@@ -87,6 +87,7 @@ test('people who share a copy each get their own marks, blocks and reports', asy
     [false, null, 'Good morning', 0, null, false, 1],
     [false, null, 'Good morning', 1, null, false, 1],
   ]);
+  assert.equal((await blocker.wall()).posts[0].last_comment_at, null);
 });
 
 test('a page is full however many of the newest posts the viewer has blocked', async (t) => {

@@ -59,6 +59,7 @@ test('comments have one level of replies, reactions are counts, and only authors
   await Promise.all([a, b].map((each) => each.put(`${path}/reaction`, { emoji: '❤️' })));
   const [seen] = (await b.wall()).posts;
   assert.deepEqual([seen.reactions, seen.my_reaction, seen.comment_count], [{ '❤️': 2 }, '❤️', 2]);
+  assert.equal(seen.last_comment_at, reply.created_at);
 
   await b.refused('404 not_found', 'DELETE', path);
   await a.refused('404 not_found', 'DELETE', `/comments/${comment.id}`);
