@@ -24,6 +24,25 @@ for (const [language, towardStart, label] of [
   });
 }
 
+for (const [language, first, word] of [
+  ['en', 'بداية', 'كلام'],
+  ['ar', 'Beginning', 'words'],
+]) {
+  test(`my own long preview in the other direction keeps its first word (${language})`, async ({ visitor, hena }) => {
+    const salma = await visitor({ name: 'Salma', language, path: '/app/inbox' });
+    await sendLine(salma, await hena.member({ name: 'Omar' }), first + ` ${word}`.repeat(25));
+    const showsItsStart = await salma.page.getByText(first).evaluate((preview, start) => {
+      const range = document.createRange();
+      const index = preview.textContent.indexOf(start);
+      range.setStart(preview.firstChild, index);
+      range.setEnd(preview.firstChild, index + start.length);
+      const [inner, outer] = [range, preview].map((each) => each.getBoundingClientRect());
+      return inner.left > outer.left - 1 && inner.right < outer.right + 1;
+    }, first);
+    expect(showsItsStart).toBe(true);
+  });
+}
+
 test('a long press offers it too, and writing again brings the chat back without its past', async ({
   visitor,
   hena,

@@ -37,6 +37,7 @@ export default function InboxRow({
   icon,
   title = person.first_name,
   preview,
+  mine,
   note,
   warning,
   unread,
@@ -48,6 +49,7 @@ export default function InboxRow({
   const styles = useThemed();
   const press = useStillPress(onPress, actions && (() => showActions({ title, actions })));
   const Words = preview ? UserText : AppText;
+  const tone = warning ? 'danger' : unread ? 'text' : 'faint';
   const menu = actions && {
     accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
@@ -71,11 +73,13 @@ export default function InboxRow({
           {countdown && <Countdown {...countdown} />}
         </View>
         <View style={styles.bottom}>
-          <Words
-            variant="small"
-            tone={warning ? 'danger' : unread ? 'text' : 'faint'}
-            numberOfLines={preview ? 1 : undefined}
-          >
+          {/* On one line with it, a preview that runs the other way would lose its start, not its end. */}
+          {mine && (
+            <AppText variant="small" tone={tone} style={styles.speaker}>
+              {t('inbox.youSaid')}
+            </AppText>
+          )}
+          <Words variant="small" tone={tone} numberOfLines={preview ? 1 : undefined}>
             {preview ?? note}
           </Words>
           {unread > 0 && (
@@ -114,8 +118,10 @@ const useThemed = themed(({ card, colors }) => ({
   words: { flex: 1, gap: 3 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 96, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  bottom: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.sm },
+  bottom: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  speaker: { flexShrink: 0 },
   unread: {
+    marginStart: 'auto',
     minWidth: 20,
     alignItems: 'center',
     paddingHorizontal: 6,

@@ -2,7 +2,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isolate } from '../../../rules/text';
 import { CHAT_ENDING_SOON } from '../../constants/chat';
 import { chatRoute, lineRoute, sendLineRoute } from '../../navigation/conversationRoutes';
 import { useThreads } from '../../stores/chat';
@@ -10,10 +9,7 @@ import { awaitsMyAnswer } from '../../utils/inboxChanges';
 import InboxRow from './InboxRow';
 import { chatActions, endedChatActions, lineActions, unmatchAction } from './rowActions';
 
-function wordsOf({ text, mine, reported }, t) {
-  if (reported) return { note: t('safety.reported') };
-  return { preview: mine ? t('inbox.youSaid', { text: isolate(text) }) : text };
-}
+const wordsOf = ({ text, mine, reported }, t) => (reported ? { note: t('safety.reported') } : { preview: text, mine });
 
 function useRow(route) {
   const { t } = useTranslation();
