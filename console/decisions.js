@@ -5,19 +5,20 @@ import { SUSPENSION, TYPES } from './wording.js';
 
 const LATER = `${DELAY.min / MINUTE} to ${DELAY.max / MINUTE} minutes after the suspension, so that the timing does not give its author away`;
 
-export const POSTPONED = `The anonymous item leaves the wall ${LATER}.`;
+export const POSTPONED = `The anonymous item is removed ${LATER}.`;
 
 const choice = (label, question, effect, done) => ({ label, question, effect, done });
 const clearing = (label, what) =>
   choice(label, `Remove this profile’s ${what}?`, 'They can add another.', `Removed the profile’s ${what}.`);
 
-function suspension({ type, decisions }, { author, copies }) {
+function suspension({ type, decisions, post_state: state }, { author, copies }) {
   const onWall = type !== 'user' && decisions.includes('remove');
   if (author?.status !== 'active') {
     const effect = 'The account is not active, so nothing more happens to it.';
     return !onWall && choice('Uphold', 'Uphold this report?', effect, 'Report upheld.');
   }
-  const timing = copies.some((copy) => copy.anonymous) ? `leaves the wall ${LATER}` : 'is removed too';
+  const anonymousFate = state === 'hidden' ? 'stays hidden, and is removed later' : `leaves the wall ${LATER}`;
+  const timing = copies.some((copy) => copy.anonymous) ? anonymousFate : 'is removed too';
   const effect = onWall ? `${SUSPENSION} The ${type} ${timing}.` : SUSPENSION;
   return choice('Suspend', 'Suspend this account?', effect, 'Account suspended.');
 }
